@@ -21,3 +21,13 @@ export class ConnectionError extends Error {
     this.code = code;
   }
 }
+
+/** True when the port opened but no usable reply came. */
+export function isReplyFailure(code: ConnectionErrorCode): boolean {
+  return code === 'notResponding' || code === 'unparseableReplies';
+}
+
+/** True when a serial setting has to change before a connection can succeed. */
+export function isSettingFailure(code: ConnectionErrorCode): boolean {
+  return code === 'tooFewDataBits' || code.startsWith('unsupported');
+}

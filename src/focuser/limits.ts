@@ -24,6 +24,10 @@ export function getEffectiveMax({
     : Math.min(safetyMax, deviceMax ?? safetyMax);
 }
 
+export function isSafetyMaxAboveDeviceMax(limits: Limits): boolean {
+  return getEffectiveMax(limits) !== limits.safetyMax;
+}
+
 /** The one check that every target passes, when requested and again when written. */
 export function validateTarget(
   target: number,
