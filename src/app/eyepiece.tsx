@@ -1,0 +1,1 @@
+export { EyepieceScreen as default } from '@/screens/EyepieceScreen';

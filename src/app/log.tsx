@@ -1,0 +1,1 @@
+export { SerialLogScreen as default } from '@/screens/SerialLogScreen';

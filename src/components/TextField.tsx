@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { TextInput } from 'react-native-paper';
+
+import { usePalette } from '@/hooks/useAppContext';
+import { useTextInputProps } from '@/hooks/useTextInputProps';
+
+import { InlineMessage } from './InlineMessage';
+import { Text } from './Text';
+
+interface TextFieldProps {
+  label: string;
+  /** Shows the label inside the empty field instead of above it. */
+  isLabelInline?: boolean;
+  /** The input is uncontrolled: a value set through a portal arrives late and breaks Korean composition. */
+  defaultValue?: string;
+  error?: string;
+  onChangeText(text: string): void;
+}
+
+export function TextField({
+  label,
+  isLabelInline = false,
+  error,
+  ...props
+}: TextFieldProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <View className="gap-1.5">
+      {!isLabelInline && (
+        <Text variant="caption" color="muted">
+          {label}
+        </Text>
+      )}
+      <TextInput
+        {...useTextInputProps()}
+        {...props}
+        mode="outlined"
+        aria-label={label}
+        placeholder={isLabelInline ? label : undefined}
+        error={error !== undefined}
+        autoCorrect={false}
+        returnKeyType="done"
+        style={{ height: 48, backgroundColor: palette.field }}
+        outlineStyle={{ borderRadius: 10, borderWidth: 1 }}
+      />
+      {error !== undefined && <InlineMessage color="error" text={error} />}
+    </View>
+  );
+}

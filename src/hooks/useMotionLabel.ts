@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatSteps } from '@/helpers/format';
+
+import { useStatus } from './useAppContext';
+
+/** Returns "Idle", "Moving", "Moving → 12,400" or "Last known". */
+export function useMotionLabel(): string {
+  const { t } = useTranslation();
+  const isStale = useStatus((status) => status.connection === 'error');
+  const moving = useStatus((status) => status.moving);
+  const targetPosition = useStatus((status) => status.targetPosition);
+
+  if (isStale) return t('control.lastKnown');
+  if (!moving) return t('control.idle');
+  return targetPosition === null
+    ? t('control.moving')
+    : t('control.movingTo', { target: formatSteps(targetPosition) });
+}
