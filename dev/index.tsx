@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import { useFonts } from 'expo-font';
 import type { ReactElement } from 'react';
 
+import { createAppContext } from '@/actions/createAppContext';
 import { AppRoot } from '@/AppRoot';
 import { createPortableServices } from '@/services/createPortableServices';
 import type { Services } from '@/services/types';
@@ -42,6 +43,8 @@ const services: Services = {
   },
 };
 
+const contextPromise = createAppContext(services);
+
 function PreviewApp(): ReactElement | null {
   // The phone build embeds these fonts through the expo-font plugin.
   const [hasFonts] = useFonts({
@@ -50,7 +53,7 @@ function PreviewApp(): ReactElement | null {
   });
   if (!hasFonts) return null;
   return (
-    <AppRoot services={services}>
+    <AppRoot contextPromise={contextPromise}>
       <PreviewSurfaces>
         <FaultPanel port={serialPort} />
       </PreviewSurfaces>

@@ -6,33 +6,33 @@ import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
-import { type AppContext, createAppContext } from '@/actions/createAppContext';
+import type { AppContext } from '@/actions/createAppContext';
 import { AppProviders } from '@/components/shell/AppProviders';
-import type { Services } from '@/services/types';
 
 const routes = require.context('./app');
 
 void SplashScreen.preventAutoHideAsync();
 
 interface AppRootProps {
-  services: Services;
+  /** Created once by the entry point, so that the connection outlives an activity that Android recreates. */
+  contextPromise: Promise<AppContext>;
   /** Rendered beside the router, inside the app's providers. */
   children?: ReactNode;
 }
 
 /** Keeps the splash screen until the stored theme and language are known. */
 export function AppRoot({
-  services,
+  contextPromise,
   children,
 }: AppRootProps): ReactElement | null {
   const [context, setContext] = useState<AppContext | null>(null);
 
   useEffect(() => {
     void Promise.all([
-      createAppContext(services),
+      contextPromise,
       loadAsync(MaterialCommunityIcons.font),
     ]).then(([appContext]) => setContext(appContext));
-  }, [services]);
+  }, [contextPromise]);
 
   useEffect(() => {
     if (context) SplashScreen.hide();

@@ -8,7 +8,7 @@ import {
   type SerialSettings,
 } from '@/focuser/serialSettings';
 import { formatLineSettings, formatUsbId } from '@/helpers/format';
-import { DISCONNECTED_STATUS, selectIsOnline } from '@/stores/status.store';
+import { DISCONNECTED_STATUS } from '@/stores/status.store';
 
 import { showToast } from './feedback';
 import {
@@ -16,7 +16,7 @@ import {
   handleDetach,
   handleFocuserEvent,
 } from './focuserEvents';
-import { compareWithStoredPosition, recordReading } from './positionRecords';
+import { compareWithStoredPosition, recordIdlePoll } from './positionRecords';
 import { getActiveLimits, needsSafetyMaxReview } from './safety';
 import type { ActionDependencies } from './types';
 
@@ -220,7 +220,8 @@ export class ConnectionManager {
       onPortOpened: () => stores.status.setState({ stage: 'reply' }),
       onReadings(readings) {
         stores.status.setState(readings);
-        if (selectIsOnline(stores.status.getState())) recordReading(stores);
+        // The temperature is the last reading of an idle poll.
+        if ('temperatureC' in readings) recordIdlePoll(stores);
       },
       onEvent: (event) => handleFocuserEvent(dependencies, event),
       onFailure: (error) => handleConnectionLoss(dependencies, error),

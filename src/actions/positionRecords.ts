@@ -9,16 +9,21 @@ function getCurrentSample({ status }: Stores): HistorySample | null {
     : { timeMs: Date.now(), position, temperatureC };
 }
 
-/** Stores the hardware position as the one to expect next time, which resolves a changed position notice. */
-export function acceptPosition({ status, lastPositions }: Stores): void {
+/** Stores the hardware position as the one to expect on the next connection. */
+function storePosition({ status, lastPositions }: Stores): void {
   const { device, position } = status.getState();
   if (device === null || position === null) return;
-  status.setState({ positionChange: null });
 
   const positions = lastPositions.getValue();
   const key = formatUsbId(device);
   if (positions[key] !== position)
     void lastPositions.setValue({ ...positions, [key]: position });
+}
+
+/** Resolves a changed position notice in favour of the current count. */
+export function acceptPosition(stores: Stores): void {
+  stores.status.setState({ positionChange: null });
+  storePosition(stores);
 }
 
 /** A differing stored position is kept until the user dismisses the notice, moves or corrects the count. */
@@ -28,7 +33,7 @@ export function compareWithStoredPosition(stores: Stores): void {
 
   const storedPosition =
     stores.lastPositions.getValue()[formatUsbId(device)] ?? position;
-  if (storedPosition === position) acceptPosition(stores);
+  if (storedPosition === position) storePosition(stores);
   else
     stores.status.setState({
       positionChange: { storedPosition, reportedPosition: position },
@@ -40,17 +45,14 @@ export function recordStop(stores: Stores): void {
   if (sample === null) return;
   stores.history.getState().recordStop(sample);
   stores.status.setState({ referenceTemperatureC: sample.temperatureC });
-  acceptPosition(stores);
+  storePosition(stores);
 }
 
-/** Call after each reading while online. */
-export function recordReading(stores: Stores): void {
-  const { moving, referenceTemperatureC, temperatureC } =
-    stores.status.getState();
+export function recordIdlePoll(stores: Stores): void {
+  const { referenceTemperatureC, temperatureC } = stores.status.getState();
   if (referenceTemperatureC === null && temperatureC !== null) {
     stores.status.setState({ referenceTemperatureC: temperatureC });
   }
   const sample = getCurrentSample(stores);
-  if (sample !== null && !moving)
-    stores.history.getState().recordPeriodicSample(sample);
+  if (sample !== null) stores.history.getState().recordPeriodicSample(sample);
 }

@@ -8,6 +8,8 @@ import { Text } from './Text';
 
 const DIGIT_ROWS = ['123', '456', '789'];
 
+const TALL_WINDOW_HEIGHT = 720;
+
 interface KeypadProps {
   onDigit(digit: string): void;
   onBackspace(): void;
@@ -21,8 +23,8 @@ export function Keypad({
   onClear,
 }: KeypadProps): ReactElement {
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
-  const row = `flex-row gap-2 ${height < 720 && width < height ? 'h-12' : 'h-14'}`;
+  const isShort = useWindowDimensions().height < TALL_WINDOW_HEIGHT;
+  const row = `flex-row gap-2 ${isShort ? 'h-12' : 'h-14'}`;
 
   function renderDigit(digit: string): ReactElement {
     return (

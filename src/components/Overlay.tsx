@@ -13,6 +13,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useStatus, useStores } from '@/hooks/useAppContext';
@@ -42,6 +43,7 @@ export function Overlay({
     ({ overlayIds }) => overlayIds.at(-1) === id,
   );
   const isLandscape = useIsLandscape();
+  const insets = useSafeAreaInsets();
   const moving = useStatus((status) => status.moving);
   // The bar stays once shown. Removing it would slide another button under a finger aimed at STOP.
   const [hasMovingBar, setHasMovingBar] = useState(moving);
@@ -60,6 +62,7 @@ export function Overlay({
     <Portal>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={insets.top}
         aria-hidden={!isTopmost}
         style={StyleSheet.absoluteFill}
       >

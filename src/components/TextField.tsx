@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
@@ -12,8 +12,7 @@ interface TextFieldProps {
   label: string;
   /** Shows the label inside the empty field instead of above it. */
   isLabelInline?: boolean;
-  /** The input is uncontrolled: a value set through a portal arrives late and breaks Korean composition. */
-  defaultValue?: string;
+  initialText?: string;
   error?: string;
   onChangeText(text: string): void;
 }
@@ -21,10 +20,19 @@ interface TextFieldProps {
 export function TextField({
   label,
   isLabelInline = false,
+  initialText = '',
   error,
-  ...props
+  onChangeText,
 }: TextFieldProps): ReactElement {
   const palette = usePalette();
+  // Held here: a value from outside the dialog's portal arrives a render late, which breaks Korean composition.
+  const [text, setText] = useState(initialText);
+
+  function handleChangeText(nextText: string): void {
+    setText(nextText);
+    onChangeText(nextText);
+  }
+
   return (
     <View className="gap-1.5">
       {!isLabelInline && (
@@ -34,7 +42,8 @@ export function TextField({
       )}
       <TextInput
         {...useTextInputProps()}
-        {...props}
+        value={text}
+        onChangeText={handleChangeText}
         mode="outlined"
         aria-label={label}
         placeholder={isLabelInline ? label : undefined}

@@ -38,6 +38,14 @@ it('moves at 500 steps a second', async () => {
   expect(focuser.handleRequest(':00#')).toBe('P26000#');
 });
 
+it('keeps its position when the system clock is set back', () => {
+  const focuser = new DemoFocuser();
+
+  jest.spyOn(Date, 'now').mockReturnValue(0);
+
+  expect(focuser.handleRequest(':00#')).toBe('P25000#');
+});
+
 it('ignores a move during a move', () => {
   const focuser = new DemoFocuser();
   focuser.handleRequest(':0530000#');

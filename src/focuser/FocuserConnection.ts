@@ -197,7 +197,7 @@ export class FocuserConnection {
       timers,
       moves,
       hasProbe: startupInfo.hasProbe === true,
-      onTemperature: (temperatureC) => onReadings({ temperatureC }),
+      onIdlePoll: (temperatureC) => onReadings({ temperatureC }),
     });
     this.session = { moves, poller };
     onReadings(startupInfo);

@@ -61,7 +61,7 @@ describe('temperature', () => {
     await clock.advanceBy(10_000);
 
     expect(countWrites(harness.port, ':06#')).toBe(0);
-    expect(harness.readings.temperatureC).toBeUndefined();
+    expect(harness.readings.temperatureC).toBeNull();
   });
 
   it('is not read during a move', async () => {

@@ -14,7 +14,7 @@ interface StatusPollerOptions {
   timers: PausableTimers;
   moves: MoveController;
   hasProbe: boolean;
-  onTemperature(temperatureC: number | null): void;
+  onIdlePoll(temperatureC: number | null): void;
 }
 
 /**
@@ -116,13 +116,13 @@ export class StatusPoller {
   }
 
   private async pollStatus(): Promise<void> {
-    const { queue, moves, hasProbe, onTemperature } = this.options;
+    const { queue, moves, hasProbe, onIdlePoll } = this.options;
     const startTimeMs = Date.now();
     await moves.motor.pollMotion();
     await this.continueMove(startTimeMs);
     // Without a probe the firmware reports a constant, and during a move a stale value.
-    if (hasProbe && moves.isIdle)
-      onTemperature(await queue.queryOptional('temperatureC'));
+    if (!moves.isIdle) return;
+    onIdlePoll(hasProbe ? await queue.queryOptional('temperatureC') : null);
   }
 
   /** Follows a position read: writes the next move if there is one, and schedules the next poll. */

@@ -5,5 +5,5 @@ import type { DeviceInfo } from '@/focuser/SerialPort';
 /** `device` is null for the demo. */
 export function getDeviceName(device: DeviceInfo | null, t: TFunction): string {
   if (device === null) return t('connection.demoDevice');
-  return device.productName ?? t('connection.unnamedDevice');
+  return device.productName?.trim() || t('connection.unnamedDevice');
 }

@@ -11,8 +11,9 @@ export function useAppLifecycle(): void {
   );
 
   useEffect(() => {
+    actions.connection.setForeground(AppState.currentState !== 'background');
     const subscription = AppState.addEventListener('change', (state) =>
-      actions.connection.setForeground(state === 'active'),
+      actions.connection.setForeground(state !== 'background'),
     );
     return () => subscription.remove();
   }, [actions]);

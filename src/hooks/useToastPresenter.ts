@@ -8,8 +8,8 @@ import { maskEmoji } from '@/helpers/maskEmoji';
 import { useAppContext, usePalette, useSetting } from './useAppContext';
 import { useIsLandscape } from './useIsLandscape';
 
-/** Room for three lines of large text. */
-const TOAST_AREA_HEIGHT = 120;
+/** Measured from the top of the safe area. A toast in it covers the header and leaves the position visible. */
+const TOAST_AREA_HEIGHT = 84;
 
 /**
  * Hands each toast to the platform, clear of STOP: at the top in portrait, where
@@ -17,7 +17,7 @@ const TOAST_AREA_HEIGHT = 120;
  */
 export function useToastPresenter(): void {
   const { services, stores } = useAppContext();
-  const toast = useStore(stores.overlays, (state) => state.toast);
+  const toast = useStore(stores.overlays, (state) => state.toastText);
   const palette = usePalette();
   const isRed = useSetting('theme') === 'red';
   const isLandscape = useIsLandscape();
@@ -36,6 +36,8 @@ export function useToastPresenter(): void {
   });
 
   useEffect(() => {
-    if (toast) presentToast(toast.text);
-  }, [toast]);
+    if (toast === null) return;
+    presentToast(toast);
+    stores.overlays.getState().clearToast();
+  }, [stores, toast]);
 }

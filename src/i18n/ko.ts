@@ -135,7 +135,7 @@ export const ko: Translations = {
   },
   notices: {
     positionChangedTitle:
-      '위치 변경: 이전 {{storedPosition}}, 현재 {{reportedPosition}}',
+      '이전 위치 {{storedPosition}}, 현재 {{reportedPosition}}',
     positionChanged:
       '다른 포커서, 다른 프로그램 또는 카운트 손실이 원인일 수 있습니다. 프리셋이 어긋날 수 있습니다.',
     openDetails: '포커서 정보 열기',

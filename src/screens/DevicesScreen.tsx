@@ -48,7 +48,7 @@ export function DevicesScreen(): ReactElement {
     return (
       <DeviceRow
         key={device.deviceId}
-        icon="usb-flash-drive-outline"
+        icon="usb-port"
         name={getDeviceName(device, t)}
         descriptions={
           device.manufacturer ? [device.manufacturer, identity] : [identity]

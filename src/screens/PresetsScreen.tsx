@@ -101,7 +101,7 @@ export function PresetsScreen(): ReactElement {
         renderItem={({ item }) => (
           <PresetRow preset={item} onSelect={selectPreset} onEdit={setDraft} />
         )}
-        ListEmptyComponent={problem ? null : emptyState}
+        ListEmptyComponent={problem && presets.length === 0 ? null : emptyState}
         windowSize={5}
         contentContainerClassName="grow gap-2 px-4 pb-24 pt-1"
       />

@@ -12,14 +12,15 @@ export interface Confirmation {
 export interface OverlaysState {
   isSafetySheetOpen: boolean;
   confirmation: (Confirmation & { answer(isConfirmed: boolean): void }) | null;
-  /** A new object for each toast, so that a repeated text shows again. */
-  toast: { text: string } | null;
+  /** Waits here until the UI has handed it to the platform. */
+  toastText: string | null;
   /** The open sheets and dialogs, bottom first. Screen readers see only the last. */
   overlayIds: string[];
   setSafetySheetOpen(isOpen: boolean): void;
   /** Resolves with the user's answer. A newer request declines an open one. */
   requestConfirmation(confirmation: Confirmation): Promise<boolean>;
   showToast(text: string): void;
+  clearToast(): void;
   /** Returns the function that removes the overlay. */
   registerOverlay(id: string): () => void;
 }
@@ -28,7 +29,7 @@ export function createOverlaysStore(): StoreApi<OverlaysState> {
   return createStore<OverlaysState>((set, get) => ({
     isSafetySheetOpen: false,
     confirmation: null,
-    toast: null,
+    toastText: null,
     overlayIds: [],
     setSafetySheetOpen: (isSafetySheetOpen) => set({ isSafetySheetOpen }),
     requestConfirmation(confirmation) {
@@ -41,7 +42,8 @@ export function createOverlaysStore(): StoreApi<OverlaysState> {
         set({ confirmation: { ...confirmation, answer } });
       });
     },
-    showToast: (text) => set({ toast: { text } }),
+    showToast: (toastText) => set({ toastText }),
+    clearToast: () => set({ toastText: null }),
     registerOverlay(id) {
       set({ overlayIds: [...get().overlayIds, id] });
       return () =>

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -73,20 +72,17 @@ export function ControlBanner(): ReactElement | null {
         severity="warning"
         title={describePositionChange(positionChange, t)}
         message={t('notices.positionChanged')}
+        link={{
+          label: t('notices.openDetails'),
+          onPress: () => router.navigate('/details'),
+        }}
       >
-        <View>
-          <IconButton
-            isPlain
-            icon="close"
-            label={t('common.dismiss')}
-            onPress={controller.dismissPositionChange}
-          />
-          <IconButton
-            icon="wrench-outline"
-            label={t('notices.openDetails')}
-            onPress={() => router.navigate('/details')}
-          />
-        </View>
+        <IconButton
+          isPlain
+          icon="close"
+          label={t('common.dismiss')}
+          onPress={controller.dismissPositionChange}
+        />
       </Banner>
     );
   }

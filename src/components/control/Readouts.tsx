@@ -14,7 +14,7 @@ import type { FocuserStatus } from '@/stores/status.store';
 import type { ColorToken } from '@/theme/palettes';
 
 const NOTABLE_TEMPERATURE_CHANGE_C = 1;
-const CELL_CLASS = 'min-h-14 flex-auto items-center justify-center px-1';
+const CELL_CLASS = 'min-h-[52px] flex-auto items-center justify-center px-1';
 
 function selectTemperatureChange({
   temperatureC,

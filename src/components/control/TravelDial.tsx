@@ -50,7 +50,7 @@ export function TravelDial(): ReactElement {
     );
 
   const compactReadout = (
-    <View className="w-full gap-2">
+    <View className="w-full gap-1.5">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <PositionText variant="display" />
         {position !== null && <MotionPill />}
@@ -102,7 +102,7 @@ export function TravelDial(): ReactElement {
   );
 
   return (
-    <View className="min-h-[64px] flex-1" onLayout={handleLayout}>
+    <View className="min-h-12 flex-1" onLayout={handleLayout}>
       <View
         className={`absolute inset-0 items-center justify-center ${isStale ? 'opacity-60' : ''}`}
       >

@@ -6,13 +6,13 @@ import { LineChart } from 'react-native-gifted-charts';
 import { Text } from '@/components/Text';
 import { usePalette } from '@/hooks/useAppContext';
 import { useElementSize } from '@/hooks/useElementSize';
-import { FONT_FAMILIES } from '@/theme/fonts';
 import type { ColorToken } from '@/theme/palettes';
 
 import { getValueAxis } from './chartSeries';
 
 const PLOT_HEIGHT = 80;
-const AXIS_LABEL_WIDTH = 64;
+const AXIS_LABEL_WIDTH = 68;
+const AXIS_LABEL_HEIGHT = 17;
 
 interface HistoryChartProps {
   title: string;
@@ -34,7 +34,7 @@ export function HistoryChart({
   const palette = usePalette();
   const [{ width }, handleLayout] = useElementSize();
   const { min, interval } = getValueAxis(values);
-  const plotWidth = width - AXIS_LABEL_WIDTH;
+
   const label = t('history.chartLabel', {
     title,
     min: formatValue(Math.min(...values)),
@@ -46,7 +46,7 @@ export function HistoryChart({
       accessible
       role="img"
       aria-label={label}
-      className="gap-1 rounded-card border border-border p-3.5"
+      className="gap-2 rounded-card border border-border p-3.5"
     >
       <View className="flex-row justify-between">
         <Text color="muted">{title}</Text>
@@ -54,39 +54,58 @@ export function HistoryChart({
           {formatValue(values.at(-1) ?? min)}
         </Text>
       </View>
-      <View className="h-[104px] overflow-hidden" onLayout={handleLayout}>
-        {plotWidth > 0 && (
-          <LineChart
-            data={values.map((value) => ({ value: value - min }))}
-            width={plotWidth}
-            height={PLOT_HEIGHT}
-            spacing={plotWidth / (values.length - 1)}
-            initialSpacing={0}
-            endSpacing={0}
-            maxValue={2 * interval}
-            noOfSections={2}
-            yAxisLabelTexts={[0, 1, 2].map((index) =>
-              formatValue(min + index * interval),
-            )}
-            yAxisLabelWidth={AXIS_LABEL_WIDTH}
-            yAxisLabelContainerStyle={{ alignItems: 'flex-start' }}
-            yAxisTextStyle={{
-              color: palette.muted,
-              fontFamily: FONT_FAMILIES.regular,
-              fontSize: 12,
-            }}
-            yAxisThickness={0}
-            xAxisType="dashed"
-            xAxisColor={palette.faint}
-            rulesColor={palette.faint}
-            dashWidth={3}
-            dashGap={5}
-            color={palette[color]}
-            thickness={2}
-            hideDataPoints
-            disableScroll
-          />
-        )}
+      <View className="flex-row">
+        <View
+          className="justify-between"
+          style={{
+            width: AXIS_LABEL_WIDTH,
+            height: PLOT_HEIGHT + AXIS_LABEL_HEIGHT,
+          }}
+        >
+          {[2, 1, 0].map((index) => (
+            <Text
+              key={index}
+              variant="caption"
+              color="muted"
+              isNumeric
+              adjustsFontSizeToFit
+              allowFontScaling={false}
+            >
+              {formatValue(min + index * interval)}
+            </Text>
+          ))}
+        </View>
+        <View
+          className="flex-1 overflow-hidden"
+          style={{ height: PLOT_HEIGHT + AXIS_LABEL_HEIGHT }}
+          onLayout={handleLayout}
+        >
+          {width > 0 && (
+            <LineChart
+              data={values.map((value) => ({ value: value - min }))}
+              width={width}
+              height={PLOT_HEIGHT}
+              spacing={width / (values.length - 1)}
+              initialSpacing={0}
+              endSpacing={0}
+              maxValue={2 * interval}
+              noOfSections={2}
+              hideYAxisText
+              yAxisLabelWidth={0}
+              yAxisThickness={0}
+              yAxisExtraHeight={AXIS_LABEL_HEIGHT / 2}
+              xAxisType="dashed"
+              xAxisColor={palette.faint}
+              rulesColor={palette.faint}
+              dashWidth={3}
+              dashGap={5}
+              color={palette[color]}
+              thickness={2}
+              hideDataPoints
+              disableScroll
+            />
+          )}
+        </View>
       </View>
       <View
         className="flex-row justify-between"

@@ -101,7 +101,7 @@ export function PresetEditor({
       >
         <TextField
           label={t('presets.name')}
-          defaultValue={initialDraft.name}
+          initialText={initialDraft.name}
           error={getError('name', 'duplicateName', 'listFull')}
           onChangeText={(name) => updateDraft({ name })}
         />
@@ -128,7 +128,7 @@ export function PresetEditor({
         )}
         <TextField
           label={t('presets.note')}
-          defaultValue={initialDraft.note}
+          initialText={initialDraft.note}
           error={getError('note')}
           onChangeText={(note) => updateDraft({ note })}
         />

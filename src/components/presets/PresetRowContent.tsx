@@ -92,9 +92,7 @@ export function PresetRowContent({
         size={24}
       />
       <View className="flex-1">
-        <Text variant="label" numberOfLines={2}>
-          {preset.name}
-        </Text>
+        <Text variant="label">{preset.name}</Text>
         {description !== '' && (
           <Text variant="caption" color="muted" numberOfLines={2}>
             {description}
