@@ -11,6 +11,8 @@ module.exports = {
   preset: 'jest-expo/android',
   resolver: 'react-native-worklets/jest/resolver.js',
   roots: ['src', 'dev', 'test'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+
   setupFilesAfterEnv: ['./test/setup.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transformIgnorePatterns: [

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { installVirtualClock } from '../connectionHarness';
 import { runSequence, scenarioArbitrary } from './runSequence';
@@ -38,6 +38,17 @@ it('keeps the motor within the range in force when its move was written', () =>
           (position) =>
             position < 0 || position > Math.max(effectiveMax, startPosition),
         ),
+    );
+    expect(violations).toEqual([]);
+  }));
+
+it('never triggers the firmware runaway', () =>
+  assertProperty(({ moves }) => {
+    const violations = moves.filter(({ positions, startPosition, target }) =>
+      positions.some(
+        (position) =>
+          Math.abs(position - target) > Math.abs(startPosition - target),
+      ),
     );
     expect(violations).toEqual([]);
   }));
