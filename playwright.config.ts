@@ -14,7 +14,15 @@ export default defineConfig({
     launchOptions: getLaunchOptions(),
   },
   expect: { timeout: 15_000 },
-  projects: [{ name: 'e2e', testDir: 'e2e' }],
+  projects: [
+    { name: 'e2e', testDir: 'e2e' },
+    {
+      name: 'screenshots',
+      testDir: 'e2e',
+      testMatch: 'screenshots.ts',
+      use: { deviceScaleFactor: 2 },
+    },
+  ],
   webServer: {
     command: 'npm run dev',
     // Waiting for the bundle keeps the slow first build out of the tests' timeouts.

@@ -32,7 +32,7 @@ export const TOURS = {
     await app.enterNumber(45_000);
     await capture('keypad-rejected');
     await app.press('common.cancel');
-    await app.goTo(31_000);
+    await app.goTo(41_000);
     await app.advanceClock(1500);
     await capture('control-moving');
     await app.press('control.customStep');
@@ -155,6 +155,7 @@ export const TOURS = {
     await app.page.mouse.down();
     await app.page.mouse.move(x + width - 220, y + height / 2, { steps: 6 });
     await app.page.mouse.up();
+    await app.advanceClock(1500);
     await capture('presets-swiped');
     await app.page.mouse.click(x + width - 30, y + height / 2);
     await app.waitForText('presets.deleteTitle');

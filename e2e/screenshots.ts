@@ -1,0 +1,33 @@
+import { test } from '@playwright/test';
+
+import { AppPage } from './AppPage';
+import { TOURS } from './tours';
+
+const ANIMATION_DURATION_MS = 600;
+
+/** Theme, language, tour, and the states of that tour that the README shows. */
+const SHOTS = [
+  ['dark', 'en', 'control', ['control-moving']],
+  ['red', 'en', 'control', ['control-moving', 'eyepiece']],
+  ['light', 'ko', 'settings', ['settings']],
+  ['dark', 'en', 'presets', ['presets']],
+  ['dark', 'en', 'history', ['history']],
+  ['dark', 'en', 'devices', ['devices-not-responding']],
+  ['dark', 'en', 'diagnostics', ['details']],
+];
+
+for (const [theme, language, tourName, stateNames] of SHOTS) {
+  test(`${tourName} in ${theme}`, async ({ page }) => {
+    await TOURS[tourName](
+      new AppPage(page, { theme, language }),
+      async (stateName) => {
+        if (!stateNames.includes(stateName)) return;
+        await page.waitForTimeout(ANIMATION_DURATION_MS);
+        await page.screenshot({
+          path: `docs/screenshots/${stateName}-${theme}.png`,
+          style: '[aria-label="Fake adapter faults"] { display: none }',
+        });
+      },
+    );
+  });
+}
