@@ -128,6 +128,18 @@ describe('closing', () => {
     ]);
   });
 
+  it('starts no timer when a detach directly follows a reply', async () => {
+    const harness = await openMovingHarness();
+    const removeListener = harness.port.onData(
+      (chunk) => chunk.startsWith('P') && harness.port.detach(),
+    );
+
+    await clock.advanceUntil(() => !harness.port.isOpen);
+    removeListener();
+
+    expect(clock.timerCount).toBe(0);
+  });
+
   it('writes nothing when idle with a saved position', async () => {
     const harness = await openHarness();
 

@@ -4,14 +4,14 @@ import {
   DETAIL_QUERIES,
   readMotionSample,
   readStartupInfo,
+  writePosition,
+  writeSpeed,
 } from './controllerQueries';
 import { Handshake } from './Handshake';
 import { validateTarget } from './limits';
 import { MoveController } from './MoveController';
 import { PausableTimers } from './PausableTimers';
 import {
-  encodeSetPositionCommand,
-  encodeSetSpeedCommand,
   HALT_COMMAND,
   MOTOR_SPEEDS,
   type MotorSpeed,
@@ -27,7 +27,7 @@ const MIN_DATA_BITS = 7;
 /** The controller needs about 130 ms to write its EEPROM. */
 const SAVE_DURATION_MS = 200;
 
-export interface FocuserConnectionOptions {
+interface FocuserConnectionOptions {
   port: SerialChannel;
   deviceId: number;
   settings: SerialSettings;
@@ -131,7 +131,7 @@ export class FocuserConnection {
     for (const name of DETAIL_QUERIES) {
       void this.session?.poller.runWhenIdle(async () => {
         if (!this.closing)
-          this.options.onReadings({
+          this.publishReadings({
             [name]: await this.queue.queryOptional(name),
           });
       });
@@ -141,9 +141,8 @@ export class FocuserConnection {
   /** Resolves with whether the controller reports `speed` afterwards. */
   setSpeed(speed: MotorSpeed): Promise<boolean> {
     return this.changeSetting(async () => {
-      this.queue.sendCommand(encodeSetSpeedCommand(speed));
-      const reportedSpeed = await this.queue.queryOptional('speed');
-      this.options.onReadings({ speed: reportedSpeed });
+      const reportedSpeed = await writeSpeed(this.queue, speed);
+      this.publishReadings({ speed: reportedSpeed });
       return reportedSpeed === MOTOR_SPEEDS.indexOf(speed);
     });
   }
@@ -152,11 +151,8 @@ export class FocuserConnection {
   setPosition(position: number): Promise<boolean> {
     return this.changeSetting(async ({ moves, poller }) => {
       if (validateTarget(position, moves.limits)) return false;
-      this.queue.sendCommand(encodeSetPositionCommand(position));
-      // Firmware 324 answers a position query ahead of queued commands, but a target query in order.
-      await this.queue.query('target');
-      const reportedPosition = await this.queue.query('position');
-      if (reportedPosition !== position) return false;
+      if ((await writePosition(this.queue, position)) !== position)
+        return false;
       moves.resetPosition(position);
       await poller.saveIfNeeded();
       return true;
@@ -174,7 +170,7 @@ export class FocuserConnection {
 
   private async startSession(): Promise<void> {
     const { timers, queue } = this;
-    const { getSafetyMax, onReadings, onEvent } = this.options;
+    const { getSafetyMax, onEvent } = this.options;
     await this.openPort();
     await this.handshake.waitForController();
     this.receiver = queue;
@@ -188,7 +184,7 @@ export class FocuserConnection {
       startupInfo,
       initialSample,
       getSafetyMax,
-      onStatus: onReadings,
+      onStatus: (status) => this.publishReadings(status),
       onEvent,
       onRequest: () => poller.wakeLoop(),
     });
@@ -197,10 +193,10 @@ export class FocuserConnection {
       timers,
       moves,
       hasProbe: startupInfo.hasProbe === true,
-      onIdlePoll: (temperatureC) => onReadings({ temperatureC }),
+      onIdlePoll: (temperatureC) => this.publishReadings({ temperatureC }),
     });
     this.session = { moves, poller };
-    onReadings(startupInfo);
+    this.publishReadings(startupInfo);
     moves.publishStatus();
     this.refreshDetails();
     poller.runLoop().catch((error: unknown) => {
@@ -244,6 +240,11 @@ export class FocuserConnection {
       });
     });
     logTraffic({ kind: 'sent', text: data, isPoll });
+  }
+
+  /** A task whose reply arrived just before an interruption must not overwrite the state that follows it. */
+  private publishReadings(readings: Partial<FocuserReadings>): void {
+    if (!this.isInterrupted) this.options.onReadings(readings);
   }
 
   private interrupt(error: ConnectionError): void {

@@ -13,9 +13,11 @@ export type CancelTimer = () => void;
  */
 export class PausableTimers {
   isPaused = false;
+  private isCancelled = false;
   private readonly timers = new Set<Timer>();
 
   startTimer(delayMs: number, callback: () => void): CancelTimer {
+    if (this.isCancelled) return () => {};
     const timer: Timer = { delayMs, callback };
     this.timers.add(timer);
     if (!this.isPaused) this.scheduleTimer(timer);
@@ -41,7 +43,9 @@ export class PausableTimers {
     this.timers.forEach((timer) => this.scheduleTimer(timer));
   }
 
+  /** Also refuses later timers, which a task may start when its reply arrived just before the cancellation. */
   cancelAll(): void {
+    this.isCancelled = true;
     this.timers.forEach((timer) => clearTimeout(timer.handle));
     this.timers.clear();
   }

@@ -1,4 +1,9 @@
 import type { CommandQueue } from './CommandQueue';
+import {
+  encodeSetPositionCommand,
+  encodeSetSpeedCommand,
+  type MotorSpeed,
+} from './protocol';
 import type { ControllerInfo } from './types';
 
 export interface MotionSample {
@@ -49,4 +54,24 @@ export async function readStartupInfo(
   const hasProbe = await queue.queryOptional('hasProbe');
   const firmwareBacklashSteps = await readFirmwareBacklashSteps(queue);
   return { deviceMax, hasProbe, firmwareBacklashSteps };
+}
+
+/** Resolves with the speed index that the controller reports afterwards. */
+export function writeSpeed(
+  queue: CommandQueue,
+  speed: MotorSpeed,
+): Promise<number | null> {
+  queue.sendCommand(encodeSetSpeedCommand(speed));
+  return queue.queryOptional('speed');
+}
+
+/** Resolves with the position that the controller reports afterwards. */
+export async function writePosition(
+  queue: CommandQueue,
+  position: number,
+): Promise<number> {
+  queue.sendCommand(encodeSetPositionCommand(position));
+  // Firmware 324 answers a position query ahead of queued commands, but a target query in order.
+  await queue.query('target');
+  return queue.query('position');
 }
