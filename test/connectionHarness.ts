@@ -5,7 +5,7 @@ import { FakeFocuser } from '../dev/FakeFocuser';
 import { FAKE_ADAPTER, FakeSerialPort } from '../dev/FakeSerialPort';
 import { VirtualClock } from './VirtualClock';
 
-export const NO_BACKLASH = { stepCount: 0, approachDirection: 'increasing' };
+const NO_BACKLASH = { stepCount: 0, approachDirection: 'increasing' };
 
 export let clock;
 

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 
 import { usePalette } from '@/hooks/useAppContext';
@@ -19,6 +19,9 @@ const SIZES = {
   small: { height: 48, fontSize: 15 },
   regular: { height: 52, fontSize: 17 },
 };
+
+/** Above this font scale, the label takes the icon's room. */
+const MAX_FONT_SCALE_WITH_ICON = 1.1;
 
 interface ButtonProps {
   label: string;
@@ -40,6 +43,8 @@ export function Button({
   className,
 }: ButtonProps): ReactElement {
   const palette = usePalette();
+  const hasRoomForIcon =
+    useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_ICON;
   const [isPressed, setIsPressed] = useState(false);
   const { fill, outline, content } = VARIANTS[variant];
   const { height, fontSize } = SIZES[size];
@@ -57,7 +62,11 @@ export function Button({
         onPress={() => onPress()}
         onPressIn={() => setIsPressed(true)}
         onPressOut={() => setIsPressed(false)}
-        icon={icon && (() => <Icon name={icon} color={content} size={18} />)}
+        icon={
+          icon && hasRoomForIcon
+            ? () => <Icon name={icon} color={content} size={18} />
+            : undefined
+        }
         rippleColor="transparent"
         maxFontSizeMultiplier={CONTROL_FONT_SCALE_LIMIT}
         style={{

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { MAX_POSITION } from '@/focuser/limits';
 
 export const MAX_NAME_LENGTH = 40;
-export const MAX_NOTE_LENGTH = 200;
+const MAX_NOTE_LENGTH = 200;
 /** Keeps the one stored value under the 2 MB row size of Android's SQLite cursor. */
 export const MAX_PRESET_COUNT = 1000;
 

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { TrafficRecord } from '@/focuser/types';
 
-export const MAX_LOG_ENTRY_COUNT = 1000;
+const MAX_LOG_ENTRY_COUNT = 1000;
 
 export interface LogEntry extends TrafficRecord {
   id: number;

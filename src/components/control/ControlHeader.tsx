@@ -47,7 +47,12 @@ export function ControlHeader(): ReactElement {
               </Text>
               <Icon name="chevron-right" color="muted" size={18} />
             </View>
-            <Text variant="caption" color="muted" numberOfLines={1}>
+            <Text
+              variant="caption"
+              color="muted"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {description}
             </Text>
           </Touchable>

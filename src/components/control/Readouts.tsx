@@ -44,7 +44,12 @@ function Readout({
 }: ReadoutProps): ReactElement {
   return (
     <>
-      <Text variant="caption" color={labelColor} numberOfLines={1}>
+      <Text
+        variant="caption"
+        color={labelColor}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {label}
       </Text>
       <Text variant="label" color={valueColor} isNumeric adjustsFontSizeToFit>

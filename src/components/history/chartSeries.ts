@@ -2,7 +2,7 @@ import type { HistorySample } from '@/stores/history.store';
 
 const POINT_COUNT = 120;
 
-export interface ValueAxis {
+interface ValueAxis {
   min: number;
   /** The distance between the axis's three rules. */
   interval: number;

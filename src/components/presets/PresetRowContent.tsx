@@ -99,7 +99,7 @@ export function PresetRowContent({
           </Text>
         )}
       </View>
-      <View className="items-end">
+      <View className="max-w-[45%] items-end">
         <Text variant="label" isNumeric>
           {position}
         </Text>
@@ -108,7 +108,13 @@ export function PresetRowContent({
             {relation.color === 'warning' && (
               <Icon name="alert-outline" color="warning" size={14} />
             )}
-            <Text variant="caption" color={relation.color} isNumeric>
+            <Text
+              variant="caption"
+              color={relation.color}
+              isNumeric
+              numberOfLines={2}
+              className="shrink text-right"
+            >
               {relation.text}
             </Text>
           </View>
