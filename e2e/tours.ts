@@ -55,6 +55,7 @@ export const TOURS = {
   async history(app, capture) {
     await app.launch();
     await app.connect();
+    await app.advanceClock(2000);
     for (const label of ['−100', '+10', '−100', '−10', '+10']) {
       await app.page.clock.fastForward('33:00');
       await app.advanceClock(2000);
@@ -187,6 +188,10 @@ export const TOURS = {
     await capture('import-result');
     await app.press('common.done');
     await capture('presets-search');
+    await app.getControl(longPreset.name).click({ delay: 800 });
+    await app.press('common.edit', 'menuitem');
+    await capture('presets-edit-emoji');
+    await app.press('common.cancel');
     await app.getControl(app.t('presets.search'), 'textbox').fill('zzz');
     await capture('presets-no-match');
   },

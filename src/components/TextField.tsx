@@ -2,7 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
-import { usePalette } from '@/hooks/useAppContext';
+import { maskEmoji } from '@/helpers/maskEmoji';
+import { usePalette, useSetting } from '@/hooks/useAppContext';
 import { useTextInputProps } from '@/hooks/useTextInputProps';
 
 import { InlineMessage } from './InlineMessage';
@@ -27,6 +28,9 @@ export function TextField({
   const palette = usePalette();
   // Held here: a value from outside the dialog's portal arrives a render late, which breaks Korean composition.
   const [text, setText] = useState(initialText);
+  const [isFocused, setIsFocused] = useState(false);
+  // Editing needs the real text, and the system keyboard is lit by then anyway.
+  const isMasked = useSetting('theme') === 'red' && !isFocused;
 
   function handleChangeText(nextText: string): void {
     setText(nextText);
@@ -42,7 +46,9 @@ export function TextField({
       )}
       <TextInput
         {...useTextInputProps()}
-        value={text}
+        value={isMasked ? maskEmoji(text) : text}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         onChangeText={handleChangeText}
         mode="outlined"
         aria-label={label}

@@ -198,6 +198,20 @@ describe('editing', () => {
     expect(screen.getByText('Discard your changes?')).toBeVisible();
   });
 
+  it('stores an emoji unchanged although the red theme masks it', async () => {
+    const { storage } = await launchPresets(
+      [{ name: 'Saturn 🪐', position: 5 }],
+      launchApp,
+      { settings: { theme: 'red' } },
+    );
+    await runRowAction('Saturn 🪐', 'edit');
+    expect(screen.getByDisplayValue('Saturn ◇')).toBeVisible();
+
+    await press('Save');
+
+    expect(getStoredPresets(storage)).toEqual([['Saturn 🪐', 5]]);
+  });
+
   it('keeps a preset whose deletion is cancelled', async () => {
     const { storage } = await launchPresets([CAMERA]);
     await runRowAction('Camera A', 'delete');
