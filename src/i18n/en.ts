@@ -279,9 +279,9 @@ export const en = {
       tooLarge: 'The file is over 5 MB, too large for a preset file.',
       notUtf8: 'The file is not UTF-8 text. Save it as UTF-8 and try again.',
       notJson:
-        'The file is not valid JSON. Choose a file made with Export, or check your edits to it.',
+        'The file is not valid JSON. Choose a file made with Export. If you edited it, look for a stray comma, a comment or a missing quote.',
       wrongFormat:
-        'The file is not a focuser preset file. Choose one made with Export.',
+        'The file is not a focuser preset file: it needs the format “focuser-presets”, a version number and a list of presets.',
       newerVersion:
         'The file is from a newer version of Drawtube. Update the app and try again.',
       tooManyPresets:

@@ -111,6 +111,14 @@ it('accepts null for every optional field', () => {
   ).toEqual([]);
 });
 
+it('reads a timestamp with a space and a colonless offset', () => {
+  const { inputs } = parseEntries([
+    { name: 'Camera A', position: 1, createdAt: '2027-01-02 21:00:00+0900' },
+  ]);
+
+  expect(inputs[0].createdAt).toBe('2027-01-02T21:00:00+09:00');
+});
+
 it('trims a name and composes its Hangul', () => {
   expect(
     parseEntries([{ name: ' 행성 '.normalize('NFD'), position: 1 }]).inputs[0]

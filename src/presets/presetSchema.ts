@@ -12,7 +12,14 @@ function hasMaxLength(maxLength: number): (text: string) => boolean {
   return (text) => [...text].length <= maxLength;
 }
 
-const timestampSchema = z.iso.datetime({ offset: true, local: true }).nullish();
+/** Also accepts a space for the "T" and an offset without its colon, as scripts often write them. */
+const timestampSchema = z
+  .string()
+  .transform((text) =>
+    text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'),
+  )
+  .pipe(z.iso.datetime({ offset: true, local: true }))
+  .nullish();
 
 /** Validates the form, storage and files. Only name and position are required; unknown fields are dropped. */
 const presetInputSchema = z.object({
