@@ -19,6 +19,10 @@ function createStore(storage) {
   return createPresetsStore({ storage, onWriteFailed: () => {} }, randomUUID);
 }
 
+function createSettings(storage) {
+  return createSettingsStore({ storage, onWriteFailed: () => {} }, 'en');
+}
+
 async function loadUnreadableStore(storage, create = createStore) {
   const store = create(storage);
   storage.failsReads = true;
@@ -57,9 +61,7 @@ it('merges and writes the unsaved changes once a read succeeds', async () => {
 
 it('does not replace stored settings with defaults after a failed read', async () => {
   const storage = new MemoryStorage({ appSettings: { safetyMax: 12_000 } });
-  const store = await loadUnreadableStore(storage, () =>
-    createSettingsStore({ storage, onWriteFailed: () => {} }, 'en'),
-  );
+  const store = await loadUnreadableStore(storage, createSettings);
   storage.failsReads = false;
 
   store.updateFields({ theme: 'red' });
@@ -69,6 +71,17 @@ it('does not replace stored settings with defaults after a failed read', async (
     safetyMax: 12_000,
     theme: 'red',
   });
+});
+
+it('does not restore demo mode over a hardware connection made after a failed read', async () => {
+  const storage = new MemoryStorage({ appSettings: { demoMode: true } });
+  const store = await loadUnreadableStore(storage, createSettings);
+  storage.failsReads = false;
+
+  store.updateFields({ demoMode: false, safetyMax: 12_000 });
+  await store.load();
+
+  expect(store.getValue().demoMode).toBe(false);
 });
 
 it.each([

@@ -54,15 +54,12 @@ export function createRecordStore<Value extends object>(
     ...store,
     updateFields(changes) {
       const value = store.getValue();
-      const updatedFields = fields.filter(
-        (field) => field in changes && changes[field] !== value[field],
-      );
-      if (updatedFields.length === 0) return;
-      updatedFields.forEach((field) =>
-        fieldSchemas[field].parse(changes[field]),
-      );
-      updatedFields.forEach((field) => changedFields.add(field));
-      void store.setValue({ ...value, ...changes });
+      const givenFields = fields.filter((field) => field in changes);
+      givenFields.forEach((field) => fieldSchemas[field].parse(changes[field]));
+      // A field set to its default must also win over a stored value that is read later.
+      givenFields.forEach((field) => changedFields.add(field));
+      if (givenFields.some((field) => changes[field] !== value[field]))
+        void store.setValue({ ...value, ...changes });
     },
   };
 }
