@@ -106,7 +106,7 @@ export async function launchApp({
   port = new FakeSerialPort(
     Object.assign(new FakeFocuser({ position }), focuser),
   ),
-  deviceLanguageCode = 'en',
+  services = {},
 } = {}) {
   const phone = new FakePhone();
   function MenuAnchor({ ref, ...menu }) {
@@ -116,7 +116,7 @@ export async function launchApp({
   const context = await createAppContext({
     ...createFakeServices(port, storage, phone),
     MenuAnchor,
-    deviceLanguageCode,
+    ...services,
   });
   render(
     <AppProviders context={context}>

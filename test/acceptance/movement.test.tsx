@@ -246,6 +246,26 @@ describe('STOP', () => {
     expect(motor.isRunning).toBe(false);
   });
 
+  it('still works after a screen has crashed', async () => {
+    const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    const captureVolumeKeys = () => {
+      throw new Error('captureVolumeKeys failed');
+    };
+    const { motor } = await launchConnected({
+      services: { captureVolumeKeys },
+    });
+    await goTo(20_000);
+    await advanceTime(500);
+    await press('Eyepiece');
+    logError.mockRestore();
+
+    await press('STOP');
+    await advanceTime(50);
+
+    expect(screen.getByText('Something went wrong.')).toBeVisible();
+    expect(motor.isRunning).toBe(false);
+  });
+
   it('always carries its caption', async () => {
     await launchApp();
 

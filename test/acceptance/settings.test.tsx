@@ -157,7 +157,7 @@ describe('theme and language', () => {
   ])(
     'follow a phone in "%s" on the first launch',
     async (deviceLanguageCode, expectedText) => {
-      await launchFreshInstall({ deviceLanguageCode });
+      await launchFreshInstall({ services: { deviceLanguageCode } });
 
       expect(screen.getByText(expectedText)).toBeVisible();
     },
