@@ -27,7 +27,7 @@ export class AppPage {
   }
 
   /** `settings` and `presets` are what an earlier run of the app left in storage. */
-  async launch({
+  async launchApp({
     settings = { safetyAcknowledged: true, safetyMax: 42_000 },
     presets = [],
   } = {}) {
@@ -56,12 +56,12 @@ export class AppPage {
     return this.getControl(label, role).click();
   }
 
-  press(key, role) {
+  pressControl(key, role) {
     return this.pressLabel(this.t(key), role);
   }
 
   openTab(name) {
-    return this.press(`tabs.${name}`, 'tab');
+    return this.pressControl(`tabs.${name}`, 'tab');
   }
 
   waitForText(key, values) {
@@ -76,10 +76,10 @@ export class AppPage {
     for (const digit of String(value)) await this.pressLabel(digit);
   }
 
-  async goTo(target) {
-    await this.press('control.goTo');
+  async goToPosition(target) {
+    await this.pressControl('control.goTo');
     await this.enterNumber(target);
-    await this.press('control.go');
+    await this.pressControl('control.go');
   }
 
   async toggleFault(label, role = 'switch') {
@@ -90,11 +90,11 @@ export class AppPage {
 
   async selectAdapter() {
     await this.openTab('devices');
-    await this.press('devices.scan');
+    await this.pressControl('devices.scan');
     await this.pressLabel('USB Serial');
   }
 
-  async connect() {
+  async connectAdapter() {
     await this.selectAdapter();
     await this.pressLabel('Allow');
     await this.waitForText('control.idle');
@@ -102,8 +102,9 @@ export class AppPage {
 
   /** In the red theme, a warning precedes every system picker. */
   async pressBeforePicker(key) {
-    await this.press(key);
-    if (this.appearance.theme === 'red') await this.press('common.continue');
+    await this.pressControl(key);
+    if (this.appearance.theme === 'red')
+      await this.pressControl('common.continue');
   }
 
   async importFile(text) {

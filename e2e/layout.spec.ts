@@ -19,7 +19,7 @@ for (const [width, height] of [
 
     test('fits without scrolling', async ({ page }) => {
       const app = new AppPage(page);
-      await app.launch({ settings: DEMO_SETTINGS });
+      await app.launchApp({ settings: DEMO_SETTINGS });
 
       for (const label of [
         'Disconnect',
@@ -33,7 +33,7 @@ for (const [width, height] of [
 
     test('keeps a toast clear of STOP', async ({ page }) => {
       const app = new AppPage(page);
-      await app.launch({ settings: DEMO_SETTINGS });
+      await app.launchApp({ settings: DEMO_SETTINGS });
 
       await app.pressLabel('+1000');
 
@@ -50,7 +50,7 @@ test('no control on Control shifts when the connection state changes', async ({
   page,
 }) => {
   const app = new AppPage(page);
-  await app.launch();
+  await app.launchApp();
   const getBoxes = () =>
     Promise.all(
       ['Go', '−100', 'STOP'].map((label) =>
@@ -59,7 +59,7 @@ test('no control on Control shifts when the connection state changes', async ({
     );
   const disconnectedBoxes = await getBoxes();
 
-  await app.connect();
+  await app.connectAdapter();
   await app.toggleFault('Silent');
   await app.advanceClock(7000);
   await app.waitForText('control.lastKnown');
@@ -72,7 +72,7 @@ for (const tabName of ['control', 'presets', 'devices', 'settings']) {
     page,
   }) => {
     const app = new AppPage(page);
-    await app.launch({ settings: DEMO_SETTINGS });
+    await app.launchApp({ settings: DEMO_SETTINGS });
     await app.openTab(tabName);
 
     const smallTargets = await page

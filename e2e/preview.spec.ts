@@ -14,16 +14,16 @@ test('a new user scans, connects, sets a maximum, moves and stops', async ({
   page,
 }) => {
   const app = new AppPage(page);
-  await app.launch({ settings: {} });
-  await app.press('safety.later');
-  await app.connect();
-  await app.press('control.safetyMax');
+  await app.launchApp({ settings: {} });
+  await app.pressControl('safety.later');
+  await app.connectAdapter();
+  await app.pressControl('control.safetyMax');
   await app.enterNumber(45_000);
-  await app.press('safety.setMaximum');
+  await app.pressControl('safety.setMaximum');
 
-  await app.goTo(44_000);
+  await app.goToPosition(44_000);
   await app.advanceClock(1000);
-  await app.press('control.stop');
+  await app.pressControl('control.stop');
 
   await expect(page.getByText('Idle')).toBeVisible();
   await expect(page.getByLabel(/^Position [23]\d,\d{3}$/)).not.toHaveText(
@@ -39,29 +39,29 @@ test('the app makes no request beyond its own bundle', async ({
   page.on('request', (request) => origins.add(new URL(request.url()).origin));
   const app = new AppPage(page);
 
-  await app.launch();
-  await app.connect();
+  await app.launchApp();
+  await app.connectAdapter();
 
   expect([...origins]).toEqual([baseURL]);
 });
 
 test('an exported download imports again', async ({ page }) => {
   const app = new AppPage(page);
-  await app.launch({ presets: SAMPLE_PRESETS.slice(0, 1) });
+  await app.launchApp({ presets: SAMPLE_PRESETS.slice(0, 1) });
   await app.openTab('presets');
   const download = page.waitForEvent('download');
-  await app.press('presets.export');
+  await app.pressControl('presets.export');
 
   await app.importFile(readFileSync(await (await download).path(), 'utf8'));
-  await app.press('presetImport.replace');
+  await app.pressControl('presetImport.replace');
 
   await expect(page.getByText('Imported 1, skipped 0')).toBeVisible();
 });
 
 test('an arrow key steps in Eyepiece mode', async ({ page }) => {
   const app = new AppPage(page);
-  await app.launch({ settings: DEMO_SETTINGS });
-  await app.press('control.eyepiece');
+  await app.launchApp({ settings: DEMO_SETTINGS });
+  await app.pressControl('control.eyepiece');
   await app.waitForText('eyepiece.upHint');
 
   await page.keyboard.press('ArrowUp');
@@ -71,8 +71,8 @@ test('an arrow key steps in Eyepiece mode', async ({ page }) => {
 
 test('a held pad repeats until it is released', async ({ page }) => {
   const app = new AppPage(page);
-  await app.launch({ settings: DEMO_SETTINGS });
-  await app.press('control.eyepiece');
+  await app.launchApp({ settings: DEMO_SETTINGS });
+  await app.pressControl('control.eyepiece');
   await app.getControl('+10').hover();
 
   await page.mouse.down();

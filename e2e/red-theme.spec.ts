@@ -29,7 +29,7 @@ for (const [name, runTour] of Object.entries(TOURS)) {
 }
 
 test('the pixel count detects the dark theme', async ({ page }) => {
-  await new AppPage(page).launch();
+  await new AppPage(page).launchApp();
 
   expect(countNonRedPixels(await page.screenshot())).toBeGreaterThan(0);
 });
@@ -54,7 +54,7 @@ test('a restart renders no text in another theme or language', async ({
     });
   });
 
-  await new AppPage(page, { theme: 'red', language: 'ko' }).launch();
+  await new AppPage(page, { theme: 'red', language: 'ko' }).launchApp();
 
   expect((await page.evaluate(() => window.firstLabels))[0]).toEqual([
     '제어',

@@ -7,13 +7,13 @@ const ANIMATION_DURATION_MS = 600;
 
 /** Theme, language, tour, and the states of that tour that the README shows. */
 const SHOTS = [
-  ['dark', 'en', 'control', ['control-moving']],
-  ['red', 'en', 'control', ['control-moving', 'eyepiece']],
-  ['light', 'ko', 'settings', ['settings']],
-  ['dark', 'en', 'presets', ['presets']],
-  ['dark', 'en', 'history', ['history']],
-  ['dark', 'en', 'devices', ['devices-not-responding']],
-  ['dark', 'en', 'diagnostics', ['details']],
+  ['dark', 'en', 'visitControl', ['control-moving']],
+  ['red', 'en', 'visitControl', ['control-moving', 'eyepiece']],
+  ['light', 'ko', 'visitSettings', ['settings']],
+  ['dark', 'en', 'visitPresets', ['presets']],
+  ['dark', 'en', 'visitHistory', ['history']],
+  ['dark', 'en', 'visitDevices', ['devices-not-responding']],
+  ['dark', 'en', 'visitDiagnostics', ['details']],
 ];
 
 for (const [theme, language, tourName, stateNames] of SHOTS) {

@@ -45,32 +45,36 @@ export function getButton(name) {
   return screen.getByRole('button', { name });
 }
 
-export async function press(name, role = 'button') {
+export async function pressControl(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime();
 }
 
-export async function fireOn(element, eventName, ...eventArguments) {
+export async function dispatchEvent(element, eventName, ...eventArguments) {
   fireEvent(element, eventName, ...eventArguments);
   await advanceTime();
 }
 
 export function openTab(name) {
-  return press(name, 'tab');
+  return pressControl(name, 'tab');
 }
 
 export function typeText(label, text) {
-  return fireOn(screen.getAllByLabelText(label).at(-1), 'changeText', text);
+  return dispatchEvent(
+    screen.getAllByLabelText(label).at(-1),
+    'changeText',
+    text,
+  );
 }
 
 /** Opens a numeric field, enters `value` on the keypad and presses `submitLabel`. */
 export async function editNumber(fieldLabel, value, submitLabel = 'Save') {
-  if (fieldLabel) await press(fieldLabel);
-  for (const digit of String(value)) await press(digit);
-  await press(submitLabel);
+  if (fieldLabel) await pressControl(fieldLabel);
+  for (const digit of String(value)) await pressControl(digit);
+  await pressControl(submitLabel);
 }
 
-export function goTo(target) {
+export function goToPosition(target) {
   return editNumber('Go to', target, 'Go');
 }
 
@@ -80,8 +84,8 @@ export function getPositionText() {
 
 export async function selectAdapter() {
   await openTab('Devices');
-  await press('Scan');
-  await press('USB Serial');
+  await pressControl('Scan');
+  await pressControl('USB Serial');
   await advanceTime(300);
 }
 
@@ -125,13 +129,13 @@ export async function launchApp({
   );
   await advanceTime();
 
-  function restart() {
+  function restartApp() {
     screen.unmount();
     jest.clearAllTimers();
     void port.close();
     return launchApp({ storage, port });
   }
-  return { port, storage, phone, restart, motor: port.focuser.motor };
+  return { port, storage, phone, restartApp, motor: port.focuser.motor };
 }
 
 export function launchFreshInstall(options) {

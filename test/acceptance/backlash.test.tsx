@@ -2,10 +2,10 @@ import { getMoveTargets } from '../connectionHarness';
 import {
   advanceTime,
   editNumber,
-  goTo,
+  goToPosition,
   launchConnected,
   openTab,
-  press,
+  pressControl,
   screen,
 } from '../launchApp';
 
@@ -19,7 +19,7 @@ it.each([
   async (position, target, expectedTargets) => {
     const { port } = await launchConnected({ position, settings });
 
-    await goTo(target);
+    await goToPosition(target);
     await advanceTime(3000);
 
     expect(getMoveTargets(port)).toEqual(expectedTargets);
@@ -30,11 +30,11 @@ it('is set up in Settings, and shortens an overshoot at the effective maximum', 
   const { port } = await launchConnected({ settings: { safetyMax: 1600 } });
   await openTab('Settings');
   await editNumber('Backlash', 200);
-  await press('Final approach');
-  await press('Decreasing', 'radio');
+  await pressControl('Final approach');
+  await pressControl('Decreasing', 'radio');
   await openTab('Control');
 
-  await goTo(1500);
+  await goToPosition(1500);
   await advanceTime(3000);
 
   expect(getMoveTargets(port)).toEqual([1600, 1500]);
@@ -46,9 +46,9 @@ it('applies to a preset', async () => {
     stored: { presets: [{ name: 'Camera A', position: 700 }] },
   });
   await openTab('Presets');
-  await press('Camera A');
+  await pressControl('Camera A');
 
-  await press('Move');
+  await pressControl('Move');
   await advanceTime(3000);
 
   expect(getMoveTargets(port)).toEqual([500, 700]);
@@ -57,7 +57,7 @@ it('applies to a preset', async () => {
 it('never applies to a step button', async () => {
   const { port } = await launchConnected({ settings });
 
-  await press('−100');
+  await pressControl('−100');
   await advanceTime(3000);
 
   expect(getMoveTargets(port)).toEqual([900]);
@@ -65,7 +65,7 @@ it('never applies to a step button', async () => {
 
 it('shows Moving with the final target throughout', async () => {
   const { motor } = await launchConnected({ position: 500, settings });
-  await goTo(100);
+  await goToPosition(100);
 
   for (let elapsedMs = 0; elapsedMs < 1200; elapsedMs += 20) {
     expect(screen.getByText('Moving → 100')).toBeVisible();
@@ -77,10 +77,10 @@ it('shows Moving with the final target throughout', async () => {
 
 it('is cancelled whole by STOP', async () => {
   const { port } = await launchConnected({ position: 500, settings });
-  await goTo(100);
+  await goToPosition(100);
   await advanceTime(300);
 
-  await press('STOP');
+  await pressControl('STOP');
   await advanceTime(3000);
 
   expect(getMoveTargets(port)).toEqual([0]);
@@ -93,7 +93,7 @@ it("is left to the controller's own compensation, and Settings says why", async 
     focuser: { backlashSteps: 40 },
   });
 
-  await goTo(100);
+  await goToPosition(100);
   await advanceTime(3000);
   await openTab('Settings');
 

@@ -4,11 +4,11 @@ import {
   advanceTime,
   getButton,
   getPositionText,
-  goTo,
+  goToPosition,
   launchApp,
   launchConnected,
   openTab,
-  press,
+  pressControl,
   screen,
   selectAdapter,
   setAppState,
@@ -20,7 +20,7 @@ describe('scanning', () => {
     port.answerPermissionRequest = jest.fn();
 
     await openTab('Devices');
-    await press('Scan');
+    await pressControl('Scan');
 
     expect(screen.getByText('CH34x · 1A86:7523')).toBeVisible();
     expect(port.answerPermissionRequest).not.toHaveBeenCalled();
@@ -33,7 +33,7 @@ describe('scanning', () => {
     port.detach();
 
     await openTab('Devices');
-    await press('Scan');
+    await pressControl('Scan');
 
     expect(screen.getByText('No serial devices found.')).toBeVisible();
     expect(screen.getByText(/C-to-C cables often fail/)).toBeVisible();
@@ -88,7 +88,7 @@ describe('connecting', () => {
     port.timing.bootDelayMs = 2000;
     await selectAdapter();
 
-    await press('USB Serial');
+    await pressControl('USB Serial');
     await advanceTime(3000);
 
     expect(port.openLog).toHaveLength(1);
@@ -101,7 +101,7 @@ describe('connecting', () => {
       new Promise((resolve) => setTimeout(resolve, 2000, true));
     await selectAdapter();
 
-    await press('Cancel');
+    await pressControl('Cancel');
     await advanceTime(5000);
 
     expect(port.openLog).toEqual([]);
@@ -125,7 +125,7 @@ describe('connecting', () => {
     const { phone } = await launchConnected();
     expect(phone.isKeptAwake).toBe(true);
 
-    await press('Disconnect');
+    await pressControl('Disconnect');
 
     expect(phone.isKeptAwake).toBe(false);
   });
@@ -147,7 +147,7 @@ describe('losing the connection', () => {
 
   it('warns that the motor may still be moving when unplugged during a move', async () => {
     const { port, phone } = await launchConnected();
-    await goTo(20_000);
+    await goToPosition(20_000);
 
     setTimeout(() => port.detach(), 500);
     await advanceTime(500);
@@ -157,7 +157,7 @@ describe('losing the connection', () => {
 
   it('neither reconnects by itself nor replays a move', async () => {
     const { port } = await launchConnected();
-    await press('+100');
+    await pressControl('+100');
     setTimeout(() => port.detach(), 50);
     setTimeout(() => port.attach(), 100);
     await advanceTime(10_000);
@@ -196,7 +196,7 @@ describe('losing the connection', () => {
     await advanceTime(6500);
     port.isSilent = false;
 
-    await press('Reconnect');
+    await pressControl('Reconnect');
     await advanceTime(500);
 
     expect(screen.getByText('Connected')).toBeVisible();
@@ -205,8 +205,8 @@ describe('losing the connection', () => {
 
 describe('demo mode', () => {
   it('survives a restart and makes no USB call', async () => {
-    const { port, restart } = await launchApp();
-    await press('Try the demo');
+    const { port, restartApp } = await launchApp();
+    await pressControl('Try the demo');
     const spies = [
       'hasUsbHost',
       'list',
@@ -219,7 +219,7 @@ describe('demo mode', () => {
     ].map((name) => jest.spyOn(port, name));
     port.close = () => {};
 
-    await restart();
+    await restartApp();
 
     expect(screen.getByText('DEMO')).toBeVisible();
     expect(getPositionText()).toBe('25,000');
@@ -241,7 +241,7 @@ describe('demo mode', () => {
     const { storage } = await launchApp({ settings: { demoMode: true } });
 
     await openTab('Devices');
-    await press('Scan');
+    await pressControl('Scan');
 
     expect(screen.queryByText('DEMO')).toBeNull();
     expect(storage.getData('appSettings').demoMode).toBe(false);
@@ -249,11 +249,11 @@ describe('demo mode', () => {
 
   it('halts and saves a moving focuser before it takes over', async () => {
     const { port } = await launchConnected();
-    await goTo(20_000);
+    await goToPosition(20_000);
     await advanceTime(500);
 
     await openTab('Devices');
-    await press('Demo device');
+    await pressControl('Demo device');
     await advanceTime(1000);
 
     expect([

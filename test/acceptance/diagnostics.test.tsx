@@ -7,7 +7,7 @@ import {
   launchApp,
   launchConnected,
   openTab,
-  press,
+  pressControl,
   screen,
   selectAdapter,
 } from '../launchApp';
@@ -53,7 +53,7 @@ describe('trying other baud rates', () => {
       controllerBaudRate: 115_200,
     });
 
-    await press('Try other baud rates');
+    await pressControl('Try other baud rates');
     await advanceTime(500);
 
     expect(screen.getByText('CH34x · 115200 8N1')).toBeVisible();
@@ -66,7 +66,7 @@ describe('trying other baud rates', () => {
       { baudRate: 4800 },
     );
 
-    await press('Try other baud rates');
+    await pressControl('Try other baud rates');
     await advanceTime(40_000);
 
     expect(port.openLog.map(({ baudRate }) => baudRate)).toEqual([
@@ -78,7 +78,7 @@ describe('trying other baud rates', () => {
   it('ends on a silent device with a message, a closed port and unchanged settings', async () => {
     const { port, storage } = await launchFailedAttempt({ isSilent: true });
 
-    await press('Try other baud rates');
+    await pressControl('Try other baud rates');
     await advanceTime(40_000);
 
     expect(screen.getByText(/No baud rate got an answer/)).toBeVisible();
@@ -89,18 +89,18 @@ describe('trying other baud rates', () => {
   it('shows its progress', async () => {
     await launchFailedAttempt({ isSilent: true });
 
-    await press('Try other baud rates');
+    await pressControl('Try other baud rates');
     await advanceTime(7000);
 
     expect(screen.getByText('Trying 57600 baud (2 of 6)')).toBeVisible();
   });
 
   it.each([
-    ['cancelled', () => press('Cancel')],
+    ['cancelled', () => pressControl('Cancel')],
     ['unplugged', (port) => setTimeout(() => port.detach())],
   ])('opens no further rate once %s', async (_name, interrupt) => {
     const { port } = await launchFailedAttempt({ controllerBaudRate: 57_600 });
-    await press('Try other baud rates');
+    await pressControl('Try other baud rates');
     await advanceTime(1000);
 
     await interrupt(port);
@@ -116,13 +116,13 @@ describe('trying other baud rates', () => {
 describe('the serial log', () => {
   async function openLog() {
     await openTab('Settings');
-    await press('Serial log');
+    await pressControl('Serial log');
   }
 
   it('opens from an error and shows ignored frames escaped', async () => {
     await launchFailedAttempt({ isGarbled: true });
 
-    await press('Serial log');
+    await pressControl('Serial log');
 
     expect(screen.getAllByText('\\xfe\\x00\\x9c~#')[0]).toBeVisible();
   });
@@ -133,17 +133,17 @@ describe('the serial log', () => {
     await openLog();
     expect(screen.getAllByText(':01#')[0]).toBeVisible();
 
-    await press('Hide routine polls', 'switch');
+    await pressControl('Hide routine polls', 'switch');
 
     expect(screen.queryByText(':01#')).toBeNull();
   });
 
   it('survives a disconnect and saves oldest first', async () => {
     const { phone } = await launchConnected();
-    await press('Disconnect');
+    await pressControl('Disconnect');
     await openLog();
 
-    await press('Save as text file');
+    await pressControl('Save as text file');
 
     expect(phone.savedFiles[0].text).toMatch(
       /^\S+Z event {4}Opening CH34x 1A86:7523 at 9600 8N1.*\n\S+ sent {5}:02#\n[^]*Port closed\n$/,
@@ -154,7 +154,7 @@ describe('the serial log', () => {
     await launchConnected();
     await openLog();
 
-    await press('Clear log');
+    await pressControl('Clear log');
 
     expect(screen.getByText('The log is empty.')).toBeVisible();
   });
@@ -166,7 +166,7 @@ describe('Focuser details', () => {
       focuser: { replyOverrides: new Map([['89', null]]) },
     });
 
-    await press('Focuser details');
+    await pressControl('Focuser details');
 
     expect(screen.getByLabelText('Firmware version, 338')).toBeVisible();
     expect(screen.getByLabelText('Motor supply, —')).toBeVisible();
@@ -174,9 +174,9 @@ describe('Focuser details', () => {
 
   it('sets the motor speed and shows the value that it reads back', async () => {
     const { port } = await launchConnected();
-    await press('Focuser details');
+    await pressControl('Focuser details');
 
-    await press('Slow', 'radio');
+    await pressControl('Slow', 'radio');
     await advanceTime(500);
 
     expect(port.writeLog.slice(-2)).toEqual([':150#', ':43#']);
@@ -185,9 +185,9 @@ describe('Focuser details', () => {
 
   it('disables both settings during a move', async () => {
     await launchConnected();
-    await press('+1000');
+    await pressControl('+1000');
 
-    await press('Focuser details');
+    await pressControl('Focuser details');
 
     expect(screen.getByRole('radio', { name: 'Slow' })).toBeDisabled();
     expect(getButton('Set current position')).toBeDisabled();
@@ -195,7 +195,7 @@ describe('Focuser details', () => {
 
   it('validates a new position like a target', async () => {
     await launchConnected();
-    await press('Focuser details');
+    await pressControl('Focuser details');
 
     await editNumber('Set current position', 30_001, 'Continue');
 
@@ -217,7 +217,7 @@ describe('Control', () => {
       focuser: { hasMotorSupply: false },
     });
 
-    await press('+100');
+    await pressControl('+100');
     await advanceTime(500);
 
     expect(phone.lastToastText).toMatch(/no motor power supply/);
@@ -228,9 +228,9 @@ describe('the changed position notice', () => {
   const NOTICE = 'Position was 12,400, now 5,000';
 
   async function launchWithLostCount() {
-    const { port, restart } = await launchConnected({ position: 12_400 });
+    const { port, restartApp } = await launchConnected({ position: 12_400 });
     port.focuser.overwritePosition(5000);
-    const app = await restart();
+    const app = await restartApp();
     await selectAdapter();
     return app;
   }
@@ -239,11 +239,11 @@ describe('the changed position notice', () => {
     const { port } = await launchWithLostCount();
     expect(screen.getByText(NOTICE)).toBeVisible();
 
-    await press('Open Focuser details');
+    await pressControl('Open Focuser details');
     await editNumber('Set current position', 12_400, 'Continue');
-    await press('Set position');
+    await pressControl('Set position');
     await advanceTime(1000);
-    await press('Back');
+    await pressControl('Back');
 
     expect(getPositionText()).toBe('12,400');
     expect(screen.queryByText(NOTICE)).toBeNull();
@@ -253,7 +253,7 @@ describe('the changed position notice', () => {
   it('stays while the user moves the focuser to check it', async () => {
     await launchWithLostCount();
 
-    await press('+100');
+    await pressControl('+100');
     await advanceTime(1000);
 
     expect(screen.getByText(NOTICE)).toBeVisible();
@@ -261,21 +261,21 @@ describe('the changed position notice', () => {
 
   it('prefills nothing', async () => {
     await launchWithLostCount();
-    await press('Open Focuser details');
+    await pressControl('Open Focuser details');
 
-    await press('Set current position');
+    await pressControl('Set current position');
 
     expect(screen.getByDisplayValue('')).toBeVisible();
   });
 
   it.each([
     ['returns when it was left open', () => {}, 1],
-    ['does not return once dismissed', () => press('Dismiss'), 0],
+    ['does not return once dismissed', () => pressControl('Dismiss'), 0],
   ])('%s', async (_name, respond, expectedCount) => {
-    const { restart } = await launchWithLostCount();
+    const { restartApp } = await launchWithLostCount();
     await respond();
 
-    await restart();
+    await restartApp();
     await selectAdapter();
 
     expect(screen.queryAllByText(NOTICE)).toHaveLength(expectedCount);
@@ -283,9 +283,9 @@ describe('the changed position notice', () => {
 
   it('does not appear after a disconnect that halted a move', async () => {
     const { port } = await launchConnected();
-    await press('+1000');
+    await pressControl('+1000');
     await advanceTime(500);
-    await press('Disconnect');
+    await pressControl('Disconnect');
     await advanceTime(1000);
     port.timing.bootDelayMs = 100;
 
@@ -299,7 +299,7 @@ describe('the changed position notice', () => {
   it('stores no demo position', async () => {
     const { storage } = await launchApp({ settings: { demoMode: true } });
 
-    await press('+100');
+    await pressControl('+100');
     await advanceTime(1000);
 
     expect(storage.items.has('lastPositions')).toBe(false);

@@ -1,22 +1,22 @@
 import { countWrites, getMoveTargets } from '../connectionHarness';
 import {
   advanceTime,
-  fireOn,
+  dispatchEvent,
   getButton,
   getPositionText,
   launchConnected,
-  press,
+  pressControl,
   setAppState,
 } from '../launchApp';
 
 async function launchEyepiece(options) {
   const app = await launchConnected(options);
-  await press('Eyepiece');
+  await pressControl('Eyepiece');
   return app;
 }
 
 async function startHold(label, durationMs) {
-  await fireOn(getButton(label), 'longPress');
+  await dispatchEvent(getButton(label), 'longPress');
   await advanceTime(durationMs);
 }
 
@@ -35,9 +35,9 @@ async function holdVolumeUp(phone, durationMs) {
 describe('the pads', () => {
   it('move one step of the chosen size for a tap', async () => {
     await launchEyepiece({ settings: { customStep: 37 } });
-    await press('37', 'radio');
+    await pressControl('37', 'radio');
 
-    await press('−37');
+    await pressControl('−37');
     await advanceTime(1000);
 
     expect(getPositionText()).toBe('963');
@@ -45,11 +45,11 @@ describe('the pads', () => {
 
   it('write no move after a 10 s hold is released, and the motor stops within one poll', async () => {
     const { port, motor } = await launchEyepiece();
-    await press('1000', 'radio');
+    await pressControl('1000', 'radio');
     await startHold('+1000', 10_000);
     const targets = getMoveTargets(port);
 
-    await fireOn(getButton('+1000'), 'pressOut');
+    await dispatchEvent(getButton('+1000'), 'pressOut');
     await advanceTime(50);
     const haltPosition = motor.position;
     await advanceTime(5000);
@@ -60,12 +60,12 @@ describe('the pads', () => {
   });
 
   it.each([
-    ['leaving the screen', () => press('Close Eyepiece mode')],
+    ['leaving the screen', () => pressControl('Close Eyepiece mode')],
     ['going to the background', () => setAppState('background')],
-    ['STOP', () => press('STOP')],
+    ['STOP', () => pressControl('STOP')],
   ])('end a hold and halt the motor on %s', async (_name, interrupt) => {
     const { port } = await launchEyepiece();
-    await press('1000', 'radio');
+    await pressControl('1000', 'radio');
     await startHold('+1000', 500);
 
     await interrupt();
@@ -89,14 +89,14 @@ describe('the volume keys', () => {
     const { phone } = await launchEyepiece();
     expect(phone.volumeKeyListener).not.toBeNull();
 
-    await press('Close Eyepiece mode');
+    await pressControl('Close Eyepiece mode');
 
     expect(phone.volumeKeyListener).toBeNull();
   });
 
   it('move one whole step for a short press', async () => {
     const { phone } = await launchEyepiece();
-    await press('100', 'radio');
+    await pressControl('100', 'radio');
 
     setTimeout(() =>
       phone.volumeKeyListener({ direction: -1, action: 'press' }),
@@ -132,7 +132,7 @@ describe('the volume keys', () => {
   it('do not resume a hold after STOP while the key is still down', async () => {
     const { phone, port } = await launchEyepiece();
     await holdVolumeUp(phone, 1000);
-    await press('STOP');
+    await pressControl('STOP');
     const targets = getMoveTargets(port);
 
     setTimeout(
@@ -153,7 +153,7 @@ describe('haptics', () => {
   ])('mark %s', async (_name, label, expectedHaptics) => {
     const { phone } = await launchConnected({ position: 500 });
 
-    await press(label);
+    await pressControl(label);
     await advanceTime(3000);
 
     expect(phone.haptics).toEqual(expectedHaptics);
@@ -173,7 +173,7 @@ describe('haptics', () => {
       settings: { hapticsEnabled: false },
     });
 
-    await press('+10');
+    await pressControl('+10');
 
     expect(phone.haptics).toEqual([]);
   });

@@ -3,14 +3,14 @@ import {
   advanceTime,
   getButton,
   getPositionText,
-  goTo,
+  goToPosition,
   launchConnected,
-  press,
+  pressControl,
   screen,
 } from '../launchApp';
 
 async function pressAndArrive(label) {
-  await press(label);
+  await pressControl(label);
   await advanceTime(3000);
 }
 
@@ -33,10 +33,10 @@ describe('Previous', () => {
 
   it('asks first when the distance exceeds the largest fixed step', async () => {
     await launchConnected();
-    await goTo(2001);
+    await goToPosition(2001);
     await advanceTime(3000);
 
-    await press('Previous');
+    await pressControl('Previous');
 
     expect(screen.getByText('Move to 1,000?')).toBeVisible();
   });
@@ -46,7 +46,7 @@ describe('History', () => {
   it('starts with the empty state', async () => {
     await launchConnected();
 
-    await press('History');
+    await pressControl('History');
 
     expect(screen.getByText('Nothing recorded yet.')).toBeVisible();
   });
@@ -57,7 +57,7 @@ describe('History', () => {
     port.focuser.temperatureC = 10;
     await advanceTime(70_000);
 
-    await press('History');
+    await pressControl('History');
 
     expect(
       screen.getByLabelText('Position chart from 1,000 to 1,100'),
@@ -71,7 +71,7 @@ describe('History', () => {
     await launchConnected({ focuser: { hasProbe: false } });
     await pressAndArrive('+100');
 
-    await press('History');
+    await pressControl('History');
 
     expect(
       screen.getByText('This focuser reports no temperature probe.'),
@@ -82,11 +82,11 @@ describe('History', () => {
     await launchConnected();
     await pressAndArrive('+100');
     await pressAndArrive('+1000');
-    await press('History');
+    await pressControl('History');
 
-    await press('1,100');
+    await pressControl('1,100');
     await pressAndArrive('Move');
-    await press('Back');
+    await pressControl('Back');
 
     expect(getPositionText()).toBe('1,100');
   });
@@ -96,8 +96,8 @@ describe('History', () => {
     await pressAndArrive('+100');
     await pressAndArrive('Disconnect');
 
-    await press('Try the demo');
-    await press('History');
+    await pressControl('Try the demo');
+    await pressControl('History');
 
     expect(screen.getByText('Nothing recorded yet.')).toBeVisible();
   });

@@ -4,12 +4,12 @@ import {
   editNumber,
   getButton,
   getPositionText,
-  goTo,
+  goToPosition,
   launchApp,
   launchConnected,
   launchFreshInstall,
   openTab,
-  press,
+  pressControl,
   screen,
   selectAdapter,
   setAppState,
@@ -21,10 +21,10 @@ const SAFETY_SHEET_TITLE = 'Before you move the focuser';
 describe('the safety maximum', () => {
   it('check 1: blocks a move on a fresh install and prompts for the maximum', async () => {
     await launchFreshInstall();
-    await press('Later');
-    await press('Try the demo');
+    await pressControl('Later');
+    await pressControl('Try the demo');
 
-    await press('+100');
+    await pressControl('+100');
     await advanceTime(1000);
 
     expect(screen.getByText(SAFETY_SHEET_TITLE)).toBeVisible();
@@ -35,7 +35,7 @@ describe('the safety maximum', () => {
 
   it('does not start the blocked move once it is set', async () => {
     const { port } = await launchConnected({ settings: { safetyMax: null } });
-    await press('+100');
+    await pressControl('+100');
 
     await editNumber(null, 30_000, 'Set maximum');
     await advanceTime(1000);
@@ -44,20 +44,20 @@ describe('the safety maximum', () => {
   });
 
   it('is asked for at launch only until the user answers', async () => {
-    const { restart } = await launchFreshInstall();
+    const { restartApp } = await launchFreshInstall();
     expect(
       screen.getByText(/The demo focuser starts at 25,000 of 50,000/),
     ).toBeVisible();
 
-    await press('Later');
-    await restart();
+    await pressControl('Later');
+    await restartApp();
 
     expect(screen.queryByText(SAFETY_SHEET_TITLE)).toBeNull();
   });
 
   it('warns about a value below the position', async () => {
     await launchConnected();
-    await press('Safety max');
+    await pressControl('Safety max');
 
     await typeText('Safety maximum', '900');
 
@@ -81,7 +81,7 @@ describe('the safety maximum', () => {
       settings: { isSafetyMaxFromDemo: true },
     });
 
-    await press('Later');
+    await pressControl('Later');
 
     expect(storage.getData('appSettings').safetyMax).toBeNull();
   });
@@ -90,9 +90,9 @@ describe('the safety maximum', () => {
     const { port } = await launchConnected({
       settings: { isSafetyMaxFromDemo: true },
     });
-    await press('Close');
+    await pressControl('Close');
 
-    await press('+100');
+    await pressControl('+100');
     await advanceTime(1000);
 
     expect(getMoveTargets(port)).toEqual([]);
@@ -111,7 +111,7 @@ describe('the safety maximum', () => {
 
   it('halts a move when lowered below its target', async () => {
     const { motor } = await launchConnected();
-    await goTo(20_000);
+    await goToPosition(20_000);
     await advanceTime(500);
 
     await editNumber('Safety max', 10_000, 'Set maximum');
@@ -125,7 +125,7 @@ describe('moving', () => {
   it('check 4: shows Moving, then Idle at the target', async () => {
     await launchApp({ settings: { demoMode: true } });
 
-    await goTo(20_000);
+    await goToPosition(20_000);
     expect(screen.getByText('Moving → 20,000')).toBeVisible();
     await advanceTime(11_000);
 
@@ -136,7 +136,7 @@ describe('moving', () => {
   it('check 5: rejects a target above the safety maximum and sends nothing', async () => {
     const { port } = await launchConnected();
 
-    await goTo(40_000);
+    await goToPosition(40_000);
     await advanceTime(1000);
 
     expect(
@@ -149,10 +149,10 @@ describe('moving', () => {
     'rejects the typed target %j instead of guessing',
     async (text) => {
       const { port } = await launchConnected();
-      await press('Go to');
+      await pressControl('Go to');
       await typeText('Go to position', text);
 
-      await press('Go');
+      await pressControl('Go');
       await advanceTime(1000);
 
       expect(
@@ -165,9 +165,9 @@ describe('moving', () => {
   it('check 6: ends at 1,063 after +100 and a custom step of −37', async () => {
     await launchConnected();
 
-    await press('+100');
+    await pressControl('+100');
     await editNumber('Custom step', 37);
-    await press('Minus custom step');
+    await pressControl('Minus custom step');
     await advanceTime(1000);
 
     expect(getPositionText()).toBe('1,063');
@@ -176,7 +176,7 @@ describe('moving', () => {
   it('rejects a step below 0 with a toast that names the limit', async () => {
     const { phone } = await launchConnected({ position: 5 });
 
-    await press('−10');
+    await pressControl('−10');
 
     expect(phone.lastToastText).toBe('−5 is below the lowest position, 0.');
   });
@@ -184,7 +184,7 @@ describe('moving', () => {
   it('points to Go when a step is rejected above the limit', async () => {
     const { phone } = await launchConnected({ position: 35_000 });
 
-    await press('−10');
+    await pressControl('−10');
 
     expect(phone.lastToastText).toMatch(
       /Use Go with a position from 0 to 30,000/,
@@ -194,7 +194,7 @@ describe('moving', () => {
   it('announces the arrival to a screen reader, and no poll', async () => {
     const { phone } = await launchConnected();
 
-    await press('+1000');
+    await pressControl('+1000');
     await advanceTime(10_000);
 
     expect(phone.announcements).toEqual(['Arrived at 2,000']);
@@ -202,9 +202,9 @@ describe('moving', () => {
 
   it('says so when leaving the app dropped a waiting tap', async () => {
     const { phone } = await launchConnected();
-    await press('+1000');
+    await pressControl('+1000');
     await advanceTime(100);
-    await press('+10');
+    await pressControl('+10');
 
     await setAppState('background');
     await setAppState('active');
@@ -218,12 +218,12 @@ describe('moving', () => {
 describe('STOP', () => {
   it('check 7: halts a demo move from 0 to 40,000 within one poll', async () => {
     await launchApp({ settings: { demoMode: true, safetyMax: 50_000 } });
-    await goTo(0);
+    await goToPosition(0);
     await advanceTime(51_000);
-    await goTo(40_000);
+    await goToPosition(40_000);
     await advanceTime(3000);
 
-    await press('STOP');
+    await pressControl('STOP');
     await advanceTime(500);
 
     expect(screen.getByText('Idle')).toBeVisible();
@@ -232,15 +232,15 @@ describe('STOP', () => {
 
   it.each([
     ['another tab', () => openTab('Settings')],
-    ['another screen', () => press('History')],
-    ['a sheet', () => press('Custom step')],
+    ['another screen', () => pressControl('History')],
+    ['a sheet', () => pressControl('Custom step')],
   ])('is one tap away on %s during a move', async (_name, navigate) => {
     const { motor } = await launchConnected();
-    await goTo(20_000);
+    await goToPosition(20_000);
     await advanceTime(500);
     await navigate();
 
-    await press('STOP');
+    await pressControl('STOP');
     await advanceTime(50);
 
     expect(motor.isRunning).toBe(false);
@@ -254,12 +254,12 @@ describe('STOP', () => {
     const { motor } = await launchConnected({
       services: { captureVolumeKeys },
     });
-    await goTo(20_000);
+    await goToPosition(20_000);
     await advanceTime(500);
-    await press('Eyepiece');
+    await pressControl('Eyepiece');
     logError.mockRestore();
 
-    await press('STOP');
+    await pressControl('STOP');
     await advanceTime(50);
 
     expect(screen.getByText('Something went wrong.')).toBeVisible();

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { launchApp, openTab, press, screen } from '../launchApp';
+import { launchApp, openTab, pressControl, screen } from '../launchApp';
 
 const STORED_PRESETS = [
   { name: 'Camera A', position: 100 },
@@ -39,7 +39,7 @@ async function launchPresets(presets, settings) {
 async function importFile(bytes, presets = STORED_PRESETS) {
   const app = await launchPresets(presets);
   app.phone.fileToPick = bytes;
-  await press('Import');
+  await pressControl('Import');
   return app;
 }
 
@@ -84,9 +84,9 @@ describe('import', () => {
     phone.fileToPick = encodeFile(STORED_PRESETS);
     storage.failsWrites = true;
 
-    await press('Import');
+    await pressControl('Import');
     expect(screen.getByText('Nothing was imported')).toBeVisible();
-    await press('Done');
+    await pressControl('Done');
 
     expect(screen.getByText('No presets yet.')).toBeVisible();
   });
@@ -103,8 +103,8 @@ describe('a name clash', () => {
   it('is answered for each preset in turn', async () => {
     const { getStoredPresets } = await importFile(encodeFile(CLASHING_PRESETS));
 
-    await press('Replace');
-    await press('Keep both');
+    await pressControl('Replace');
+    await pressControl('Keep both');
 
     expect(getStoredPresets()).toEqual([
       CLASHING_PRESETS[0],
@@ -116,8 +116,8 @@ describe('a name clash', () => {
   it('can be answered for all, and a replaced preset counts as imported', async () => {
     const { getStoredPresets } = await importFile(encodeFile(CLASHING_PRESETS));
 
-    await press('Apply to all', 'switch');
-    await press('Replace');
+    await pressControl('Apply to all', 'switch');
+    await pressControl('Replace');
 
     expect(screen.getByText('Imported 2, skipped 0')).toBeVisible();
     expect(getStoredPresets()).toEqual(CLASHING_PRESETS);
@@ -125,9 +125,9 @@ describe('a name clash', () => {
 
   it('applies no earlier answer when the import is cancelled', async () => {
     const { getStoredPresets } = await importFile(encodeFile(CLASHING_PRESETS));
-    await press('Replace');
+    await pressControl('Replace');
 
-    await press('Cancel import');
+    await pressControl('Cancel import');
 
     expect(getStoredPresets()).toEqual(STORED_PRESETS);
   });
@@ -136,7 +136,7 @@ describe('a name clash', () => {
     const presets = createPresets('Filter', 1000);
     await importFile(encodeFile(presets.slice(0, 1)), presets);
 
-    await press('Keep both');
+    await pressControl('Keep both');
 
     expect(screen.getByText(/more than 1,000 presets/)).toBeVisible();
   });
@@ -147,7 +147,7 @@ describe('export', () => {
     const { phone } = await launchPresets(STORED_PRESETS);
     jest.setSystemTime(new Date(2027, 0, 2, 21, 5, 9));
 
-    await press('Export');
+    await pressControl('Export');
 
     expect(phone.savedFiles[0].name).toBe(
       'drawtube-presets-2027-01-02-210509.json',
@@ -161,7 +161,7 @@ describe('export', () => {
     const { phone } = await launchPresets(STORED_PRESETS);
     phone.saveOutcome = saveOutcome;
 
-    await press('Export');
+    await pressControl('Export');
 
     expect(phone.lastToastText).toBe(expectedText);
   });
@@ -169,7 +169,7 @@ describe('export', () => {
   it('warns in the red theme before the bright picker opens', async () => {
     const { phone } = await launchPresets(STORED_PRESETS, { theme: 'red' });
 
-    await press('Export');
+    await pressControl('Export');
 
     expect(screen.getByText('The file picker is bright')).toBeVisible();
     expect(phone.savedFiles).toEqual([]);

@@ -2,13 +2,13 @@ import { getMoveTargets } from '../connectionHarness';
 import { MemoryStorage } from '../fakeServices';
 import {
   advanceTime,
+  dispatchEvent,
   editNumber,
-  fireOn,
   getButton,
   launchApp,
   launchConnected,
   openTab,
-  press,
+  pressControl,
   screen,
   typeText,
 } from '../launchApp';
@@ -22,7 +22,7 @@ async function launchPresets(presets, launch = launchApp, options = {}) {
 }
 
 function runRowAction(name, actionName) {
-  return fireOn(getButton(name), 'accessibilityAction', {
+  return dispatchEvent(getButton(name), 'accessibilityAction', {
     nativeEvent: { actionName },
   });
 }
@@ -86,7 +86,7 @@ describe('recalling', () => {
       focuser: { temperatureC: 4 },
     });
 
-    await press('Camera A');
+    await pressControl('Camera A');
 
     expect(screen.getByText('Move to 12,400?')).toBeVisible();
     expect(screen.getByLabelText('Temperature then, 9.5 °C')).toBeVisible();
@@ -96,9 +96,9 @@ describe('recalling', () => {
 
   it('moves after the confirmation and shows STOP on this tab', async () => {
     const { port } = await launchPresets([CAMERA], launchConnected);
-    await press('Camera A');
+    await pressControl('Camera A');
 
-    await press('Move');
+    await pressControl('Move');
     await advanceTime(500);
 
     expect(getMoveTargets(port)).toEqual([12_400]);
@@ -112,7 +112,7 @@ describe('recalling', () => {
       launchConnected,
     );
 
-    await press('Planetary');
+    await pressControl('Planetary');
 
     expect(phone.lastToastText).toBe(
       '46,500 is above your safety maximum of 30,000.',
@@ -121,9 +121,9 @@ describe('recalling', () => {
 
   it('offers Devices while disconnected', async () => {
     await launchPresets([CAMERA]);
-    await press('Camera A');
+    await pressControl('Camera A');
 
-    await press('Open Devices');
+    await pressControl('Open Devices');
 
     expect(screen.getByRole('tab', { name: 'Devices' })).toBeSelected();
   });
@@ -136,8 +136,8 @@ describe('editing', () => {
       focuser: { temperatureC: 4 },
     });
 
-    await press('Save as preset');
-    await press('Save');
+    await pressControl('Save as preset');
+    await pressControl('Save');
 
     expect(storage.getData('presets')[1]).toMatchObject({
       name: 'Focus 2 (2)',
@@ -149,7 +149,7 @@ describe('editing', () => {
   it('disables Save as preset during a move', async () => {
     await launchConnected();
 
-    await press('+1000');
+    await pressControl('+1000');
 
     expect(getButton('Save as preset')).toBeDisabled();
   });
@@ -157,33 +157,33 @@ describe('editing', () => {
   it('adds a preset with a typed position', async () => {
     const { storage } = await launchPresets([]);
 
-    await press('Add preset');
+    await pressControl('Add preset');
     await typeText('Name', '  Guide scope ');
     await editNumber('Position', 800, 'Done');
-    await press('Save');
+    await pressControl('Save');
 
     expect(getStoredPresets(storage)).toEqual([['Guide scope', 800]]);
   });
 
   it('refuses a name that differs from another only in case', async () => {
     await launchPresets([CAMERA], launchConnected);
-    await press('Add preset');
-    await press('Use current position');
+    await pressControl('Add preset');
+    await pressControl('Use current position');
 
     await typeText('Name', 'CAMERA a');
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Another preset has this name.')).toBeVisible();
   });
 
   it('updates a preset to the current position from the long-press menu', async () => {
     const { phone, storage } = await launchPresets([CAMERA], launchConnected);
-    await fireOn(getButton('Camera A'), 'longPress');
+    await dispatchEvent(getButton('Camera A'), 'longPress');
     setTimeout(() => phone.openMenu.onSelect('edit'));
     await advanceTime();
 
-    await press('Use current position');
-    await press('Save');
+    await pressControl('Use current position');
+    await pressControl('Save');
 
     expect(getStoredPresets(storage)).toEqual([['Camera A', 1000]]);
   });
@@ -193,7 +193,7 @@ describe('editing', () => {
     await runRowAction('Camera A', 'edit');
     await typeText('Note (optional)', 'With the reducer');
 
-    await press('Close');
+    await pressControl('Close');
 
     expect(screen.getByText('Discard your changes?')).toBeVisible();
   });
@@ -207,7 +207,7 @@ describe('editing', () => {
     await runRowAction('Saturn 🪐', 'edit');
     expect(screen.getByDisplayValue('Saturn ◇')).toBeVisible();
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(getStoredPresets(storage)).toEqual([['Saturn 🪐', 5]]);
   });
@@ -216,7 +216,7 @@ describe('editing', () => {
     const { storage } = await launchPresets([CAMERA]);
     await runRowAction('Camera A', 'delete');
 
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(getStoredPresets(storage)).toEqual([['Camera A', 12_400]]);
   });
@@ -225,20 +225,20 @@ describe('editing', () => {
 describe('backing up', () => {
   it('check 8: restores an exported and deleted preset', async () => {
     const { phone } = await launchConnected({ position: 12_400 });
-    await press('Save as preset');
+    await pressControl('Save as preset');
     await typeText('Name', 'Camera A');
-    await press('Save');
+    await pressControl('Save');
     await openTab('Presets');
-    await press('Export');
+    await pressControl('Export');
     await runRowAction('Camera A', 'delete');
-    await press('Delete');
+    await pressControl('Delete');
     expect(screen.getByText('No presets yet.')).toBeVisible();
 
     phone.fileToPick = Buffer.from(phone.savedFiles[0].text);
-    await press('Import');
+    await pressControl('Import');
 
     expect(screen.getByText('Imported 1, skipped 0')).toBeVisible();
-    await press('Done');
+    await pressControl('Done');
     expect(getButton('Camera A')).toHaveTextContent(/12,400/);
   });
 
@@ -249,7 +249,7 @@ describe('backing up', () => {
       JSON.stringify({ format: 'focuser-presets', version: 1, presets }),
     );
 
-    await press('Import');
+    await pressControl('Import');
 
     expect(screen.getByText('Imported 1, skipped 1')).toBeVisible();
     expect(screen.getByText('Entry 2 · Camera B')).toBeVisible();
@@ -262,11 +262,11 @@ describe('storage', () => {
     const storage = new MemoryStorage({ presets: [CAMERA] });
     storage.failsReads = true;
     await launchApp({ storage });
-    await press('Later');
+    await pressControl('Later');
     await openTab('Presets');
     storage.failsReads = false;
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(getButton('Camera A')).toBeVisible();
   });
@@ -277,7 +277,7 @@ describe('storage', () => {
       { name: 'No position' },
     ]);
 
-    await press('Save a copy');
+    await pressControl('Save a copy');
 
     expect(getButton('Camera A')).toBeVisible();
     expect(phone.savedFiles[0].text).toBe(storage.items.get('presets'));

@@ -3,14 +3,14 @@ import { DEFAULT_SERIAL_SETTINGS } from '@/focuser/serialSettings';
 import { countWrites } from '../connectionHarness';
 import {
   advanceTime,
+  dispatchEvent,
   editNumber,
-  fireOn,
   getButton,
   launchApp,
   launchConnected,
   launchFreshInstall,
   openTab,
-  press,
+  pressControl,
   screen,
   selectAdapter,
 } from '../launchApp';
@@ -24,16 +24,16 @@ async function launchSettings(options, launch = launchApp) {
 }
 
 async function chooseOption(rowLabel, optionLabel) {
-  await press(rowLabel);
-  await press(optionLabel, 'radio');
+  await pressControl(rowLabel);
+  await pressControl(optionLabel, 'radio');
 }
 
 describe('serial settings', () => {
   it('check 12: shows and uses a changed baud rate after a restart', async () => {
-    const { port, restart } = await launchSettings();
+    const { port, restartApp } = await launchSettings();
     await chooseOption('Baud rate', '19200');
 
-    await restart();
+    await restartApp();
     await openTab('Settings');
     expect(getButton('Baud rate')).toHaveTextContent(/19200/);
     await selectAdapter();
@@ -88,7 +88,7 @@ describe('serial settings', () => {
       stored: { serialSettings: { baudRate: 2400, parity: 'odd' } },
     });
 
-    await press('Restore defaults');
+    await pressControl('Restore defaults');
 
     expect(storage.getData('serialSettings')).toEqual(DEFAULT_SERIAL_SETTINGS);
   });
@@ -97,7 +97,7 @@ describe('serial settings', () => {
     const { port } = await launchSettings({}, launchConnected);
     await chooseOption('Stop bits', '2');
 
-    await press('Reconnect');
+    await pressControl('Reconnect');
     await advanceTime(500);
 
     expect(port.openLog.map(({ stopBits }) => stopBits)).toEqual([1, 2]);
@@ -137,11 +137,11 @@ describe('numbers', () => {
 
 describe('theme and language', () => {
   it('check 11: are red and Korean after a restart', async () => {
-    const { restart } = await launchSettings();
-    await press('Red night', 'radio');
-    await press('한국어', 'radio');
+    const { restartApp } = await launchSettings();
+    await pressControl('Red night', 'radio');
+    await pressControl('한국어', 'radio');
 
-    const { phone } = await restart();
+    const { phone } = await restartApp();
 
     expect(screen.getByText('연결 안 됨')).toHaveStyle({ color: '#FF0000' });
     expect(phone.windowTheme).toEqual({
@@ -169,7 +169,7 @@ describe('theme and language', () => {
       settings: { theme: 'red' },
     });
 
-    await press('−10');
+    await pressControl('−10');
 
     expect(phone.toasts).toMatchObject([
       {
@@ -186,7 +186,7 @@ describe('theme and language', () => {
     });
     await openTab('Presets');
 
-    await fireOn(getButton('Camera A'), 'longPress');
+    await dispatchEvent(getButton('Camera A'), 'longPress');
 
     expect(phone.openMenu.items.map(({ titleColor }) => titleColor)).toEqual([
       '#FF0000',
@@ -197,7 +197,7 @@ describe('theme and language', () => {
   it('ask before leaving the red theme', async () => {
     const { storage } = await launchSettings({ settings: { theme: 'red' } });
 
-    await press('Light', 'radio');
+    await pressControl('Light', 'radio');
 
     expect(screen.getByText('Leave the red night theme?')).toBeVisible();
     expect(storage.getData('appSettings').theme).toBe('red');
@@ -217,7 +217,7 @@ describe('night brightness', () => {
   it('follows its setting', async () => {
     const { phone } = await launchSettings({ settings: { theme: 'red' } });
 
-    await press('2%', 'radio');
+    await pressControl('2%', 'radio');
 
     expect(phone.brightness).toBe(0.02);
   });
@@ -235,7 +235,7 @@ describe('storage', () => {
     const { phone, storage } = await launchSettings();
     storage.failsWrites = true;
 
-    await press('Haptic feedback', 'switch');
+    await pressControl('Haptic feedback', 'switch');
 
     expect(phone.lastToastText).toMatch(/could not be saved/);
   });
@@ -244,7 +244,7 @@ describe('storage', () => {
 it('starts the demo from its toggle', async () => {
   await launchSettings();
 
-  await press('Demo mode', 'switch');
+  await pressControl('Demo mode', 'switch');
   await openTab('Control');
 
   expect(screen.getByText('DEMO')).toBeVisible();
@@ -252,9 +252,9 @@ it('starts the demo from its toggle', async () => {
 
 it('shows the USB library notice under About', async () => {
   await launchSettings();
-  await press('About Drawtube');
+  await pressControl('About Drawtube');
 
-  await press('MIT License');
+  await pressControl('MIT License');
 
   expect(screen.getByText(/^usb-serial-for-android ©/)).toBeVisible();
 });
