@@ -35,7 +35,9 @@ export function createControllerActions(
       confirmLabel: t('details.confirmPosition'),
     });
     if (!isConfirmed) return;
-    if (!(await connection.current?.setPosition(position))) {
+    if (
+      !(await connection.current?.controllerSettings?.setPosition(position))
+    ) {
       return reportMoveProblem(dependencies, t('details.notConfirmed'));
     }
     // The recorded stops are in the old count, so returning to one would miss.
@@ -49,9 +51,10 @@ export function createControllerActions(
 
   return {
     confirmSetPosition,
-    refreshDetails: () => connection.current?.refreshDetails(),
+    refreshDetails: () =>
+      connection.current?.controllerSettings?.refreshDetails(),
     async setSpeed(speed) {
-      if (!(await connection.current?.setSpeed(speed)))
+      if (!(await connection.current?.controllerSettings?.setSpeed(speed)))
         reportMoveProblem(dependencies, t('details.notConfirmed'));
     },
     dismissPositionChange: () => acceptPosition(stores),

@@ -1,22 +1,11 @@
 import { CommandQueue } from './CommandQueue';
 import { ConnectionError } from './ConnectionError';
-import {
-  DETAIL_QUERIES,
-  readMotionSample,
-  readStartupInfo,
-  writePosition,
-  writeSpeed,
-} from './controllerQueries';
+import { readMotionSample, readStartupInfo } from './controllerQueries';
+import { ControllerSettings } from './ControllerSettings';
 import { Handshake } from './Handshake';
-import { validateTarget } from './limits';
 import { MoveController } from './MoveController';
 import { PausableTimers } from './PausableTimers';
-import {
-  HALT_COMMAND,
-  MOTOR_SPEEDS,
-  type MotorSpeed,
-  SAVE_COMMAND,
-} from './protocol';
+import { HALT_COMMAND, SAVE_COMMAND } from './protocol';
 import type { SerialChannel, Unsubscribe } from './SerialPort';
 import type { SerialSettings } from './serialSettings';
 import { StatusPoller } from './StatusPoller';
@@ -36,7 +25,7 @@ interface FocuserConnectionOptions {
   onPortOpened(): void;
   onReadings(readings: Partial<FocuserReadings>): void;
   onEvent(event: FocuserEvent): void;
-  /** Called at most once, after `open` has resolved. The port stays open unless the code is `detached`. */
+  /** Called only after `open` has resolved. The port stays open unless the code is `detached`, which can follow another failure. */
   onFailure(error: ConnectionError): void;
 }
 
@@ -44,6 +33,7 @@ interface FocuserConnectionOptions {
 interface Session {
   moves: MoveController;
   poller: StatusPoller;
+  controllerSettings: ControllerSettings;
 }
 
 /** Owns the port for one connection. Closing it cancels every timer, query and listener. */
@@ -85,11 +75,18 @@ export class FocuserConnection {
     this.interruption.catch(() => undefined);
   }
 
-  /** null unless the connection accepts move requests. */
+  /** null unless the connection accepts requests. */
   get moves(): MoveController | null {
-    return this.isInterrupted || this.closing
-      ? null
-      : (this.session?.moves ?? null);
+    return this.activeSession?.moves ?? null;
+  }
+
+  /** null unless the connection accepts requests. */
+  get controllerSettings(): ControllerSettings | null {
+    return this.activeSession?.controllerSettings ?? null;
+  }
+
+  private get activeSession(): Session | null {
+    return this.isInterrupted || this.closing ? null : this.session;
   }
 
   /** Rejects with a `ConnectionError`, after closing the port. */
@@ -126,48 +123,6 @@ export class FocuserConnection {
     this.hasDroppedTarget = false;
   }
 
-  /** Each query is a task of its own, so that a tap waits for one query at most. */
-  refreshDetails(): void {
-    for (const name of DETAIL_QUERIES) {
-      void this.session?.poller.runWhenIdle(async () => {
-        if (!this.closing)
-          this.publishReadings({
-            [name]: await this.queue.queryOptional(name),
-          });
-      });
-    }
-  }
-
-  /** Resolves with whether the controller reports `speed` afterwards. */
-  setSpeed(speed: MotorSpeed): Promise<boolean> {
-    return this.changeSetting(async () => {
-      const reportedSpeed = await writeSpeed(this.queue, speed);
-      this.publishReadings({ speed: reportedSpeed });
-      return reportedSpeed === MOTOR_SPEEDS.indexOf(speed);
-    });
-  }
-
-  /** Overwrites the step count without moving. Resolves with whether the controller reports `position` afterwards. */
-  setPosition(position: number): Promise<boolean> {
-    return this.changeSetting(async ({ moves, poller }) => {
-      if (validateTarget(position, moves.limits)) return false;
-      if ((await writePosition(this.queue, position)) !== position)
-        return false;
-      moves.resetPosition(position);
-      await poller.saveIfNeeded();
-      return true;
-    });
-  }
-
-  private async changeSetting(
-    task: (session: Session) => Promise<boolean>,
-  ): Promise<boolean> {
-    const { session } = this;
-    if (!session || !this.moves?.isIdle) return false;
-    const result = session.poller.runWhenIdle(() => task(session));
-    return Promise.race([result, this.interruption.catch(() => false)]);
-  }
-
   private async startSession(): Promise<void> {
     const { timers, queue } = this;
     const { getSafetyMax, onEvent } = this.options;
@@ -195,10 +150,18 @@ export class FocuserConnection {
       hasProbe: startupInfo.hasProbe === true,
       onIdlePoll: (temperatureC) => this.publishReadings({ temperatureC }),
     });
-    this.session = { moves, poller };
+    const controllerSettings = new ControllerSettings({
+      queue,
+      moves,
+      poller,
+      interruption: this.interruption,
+      isClosing: () => this.closing !== null,
+      onReadings: (readings) => this.publishReadings(readings),
+    });
+    this.session = { moves, poller, controllerSettings };
     this.publishReadings(startupInfo);
     moves.publishStatus();
-    this.refreshDetails();
+    controllerSettings.refreshDetails();
     poller.runLoop().catch((error: unknown) => {
       const isExpected = error instanceof ConnectionError;
       this.handleFailure(
@@ -256,7 +219,7 @@ export class FocuserConnection {
 
   private handleFailure(error: ConnectionError): void {
     if (this.isInterrupted) return;
-    const isEstablished = this.moves !== null;
+    const isEstablished = this.activeSession !== null;
     if (this.session?.moves.motor.isRunning) this.write(HALT_COMMAND, false);
     this.interrupt(error);
     if (isEstablished) this.options.onFailure(error);

@@ -1,9 +1,4 @@
 import type { CommandQueue } from './CommandQueue';
-import {
-  encodeSetPositionCommand,
-  encodeSetSpeedCommand,
-  type MotorSpeed,
-} from './protocol';
 import type { ControllerInfo } from './types';
 
 export interface MotionSample {
@@ -15,15 +10,6 @@ export type StartupInfo = Pick<
   ControllerInfo,
   'deviceMax' | 'hasProbe' | 'firmwareBacklashSteps'
 >;
-
-/** Values that no move depends on. They are read while idle, after connecting. */
-export const DETAIL_QUERIES = [
-  'hasTemperatureCompensation',
-  'firmwareVersion',
-  'speed',
-  'stepMode',
-  'hasMotorSupply',
-] as const;
 
 /** Reads the flag first, so that an idle sample never holds a mid-travel position. */
 export async function readMotionSample(
@@ -54,24 +40,4 @@ export async function readStartupInfo(
   const hasProbe = await queue.queryOptional('hasProbe');
   const firmwareBacklashSteps = await readFirmwareBacklashSteps(queue);
   return { deviceMax, hasProbe, firmwareBacklashSteps };
-}
-
-/** Resolves with the speed index that the controller reports afterwards. */
-export function writeSpeed(
-  queue: CommandQueue,
-  speed: MotorSpeed,
-): Promise<number | null> {
-  queue.sendCommand(encodeSetSpeedCommand(speed));
-  return queue.queryOptional('speed');
-}
-
-/** Resolves with the position that the controller reports afterwards. */
-export async function writePosition(
-  queue: CommandQueue,
-  position: number,
-): Promise<number> {
-  queue.sendCommand(encodeSetPositionCommand(position));
-  // Firmware 324 answers a position query ahead of queued commands, but a target query in order.
-  await queue.query('target');
-  return queue.query('position');
 }
