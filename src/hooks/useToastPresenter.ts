@@ -17,7 +17,7 @@ const TOAST_AREA_HEIGHT = 84;
  */
 export function useToastPresenter(): void {
   const { services, stores } = useAppContext();
-  const toast = useStore(stores.overlays, (state) => state.toastText);
+  const waitingText = useStore(stores.overlays, (state) => state.toastText);
   const palette = usePalette();
   const isRed = useSetting('theme') === 'red';
   const isLandscape = useIsLandscape();
@@ -36,8 +36,8 @@ export function useToastPresenter(): void {
   });
 
   useEffect(() => {
-    if (toast === null) return;
-    presentToast(toast);
-    stores.overlays.getState().clearToast();
-  }, [stores, toast]);
+    // Read from the store, since a newer toast may have arrived after this render.
+    const text = stores.overlays.getState().takeToast();
+    if (text !== null) presentToast(text);
+  }, [stores, waitingText]);
 }

@@ -20,7 +20,8 @@ export interface OverlaysState {
   /** Resolves with the user's answer. A newer request declines an open one. */
   requestConfirmation(confirmation: Confirmation): Promise<boolean>;
   showToast(text: string): void;
-  clearToast(): void;
+  /** Returns the waiting text and clears it. */
+  takeToast(): string | null;
   /** Returns the function that removes the overlay. */
   registerOverlay(id: string): () => void;
 }
@@ -43,7 +44,11 @@ export function createOverlaysStore(): StoreApi<OverlaysState> {
       });
     },
     showToast: (toastText) => set({ toastText }),
-    clearToast: () => set({ toastText: null }),
+    takeToast() {
+      const { toastText } = get();
+      set({ toastText: null });
+      return toastText;
+    },
     registerOverlay(id) {
       set({ overlayIds: [...get().overlayIds, id] });
       return () =>
