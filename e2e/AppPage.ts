@@ -14,10 +14,6 @@ export const SAMPLE_PRESETS = [
   { name: 'Planetary', position: 46_500, note: '3× Barlow' },
 ];
 
-export function serializeFile(presets) {
-  return JSON.stringify({ format: 'focuser-presets', version: 1, presets });
-}
-
 /** Drives the preview as a user would, by translated label. */
 export class AppPage {
   constructor(page, { theme = 'dark', language = 'en' } = {}) {
@@ -107,7 +103,7 @@ export class AppPage {
       await this.pressControl('common.continue');
   }
 
-  async importFile(text) {
+  async importFile(content) {
     const fileChooser = this.page.waitForEvent('filechooser');
     await this.pressBeforePicker('presets.import');
     await (
@@ -115,7 +111,7 @@ export class AppPage {
     ).setFiles({
       name: 'presets.json',
       mimeType: 'application/json',
-      buffer: Buffer.from(text),
+      buffer: Buffer.from(content),
     });
   }
 

@@ -1,4 +1,5 @@
-import { SAMPLE_PRESETS, serializeFile } from './AppPage';
+import { encodePresetFile } from '../test/presetFiles';
+import { SAMPLE_PRESETS } from './AppPage';
 
 const TOAST_DURATION_MS = 5100;
 
@@ -176,7 +177,7 @@ export const TOURS = {
       note: '행성 촬영 🪐 '.repeat(20),
     };
     await app.importFile(
-      serializeFile([
+      encodePresetFile([
         ...SAMPLE_PRESETS,
         longPreset,
         { name: 'Camera B', position: -5 },

@@ -1,6 +1,5 @@
 import { ConnectionError } from './ConnectionError';
 import { FrameDecoder } from './FrameDecoder';
-import type { PausableTimers } from './PausableTimers';
 import {
   encodeQuery,
   getReplyValue,
@@ -9,7 +8,7 @@ import {
   type QueryValues,
   type Reply,
 } from './protocol';
-import type { LogTraffic } from './types';
+import type { LinkOptions } from './types';
 
 const MAX_INVALID_REPLY_COUNT = 3;
 const POLL_QUERIES: readonly QueryName[] = [
@@ -18,11 +17,7 @@ const POLL_QUERIES: readonly QueryName[] = [
   'temperatureC',
 ];
 
-interface CommandQueueOptions {
-  write(data: string, isPoll: boolean): void;
-  timers: PausableTimers;
-  timeoutMs: number;
-  logTraffic: LogTraffic;
+interface CommandQueueOptions extends LinkOptions {
   onUnparseableReplies(): void;
 }
 

@@ -55,16 +55,16 @@ export class FocuserConnection {
   private hasDroppedTarget = false;
 
   constructor(options: FocuserConnectionOptions) {
-    const shared = {
+    const linkOptions = {
       write: (data: string, isPoll: boolean) => this.write(data, isPoll),
       timers: this.timers,
       timeoutMs: options.settings.timeoutMs,
       logTraffic: options.logTraffic,
     };
     this.options = options;
-    this.handshake = new Handshake(shared);
+    this.handshake = new Handshake(linkOptions);
     this.queue = new CommandQueue({
-      ...shared,
+      ...linkOptions,
       onUnparseableReplies: () =>
         this.handleFailure(new ConnectionError('unparseableReplies')),
     });

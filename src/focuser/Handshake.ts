@@ -1,30 +1,22 @@
 import { ConnectionError } from './ConnectionError';
 import { FrameDecoder } from './FrameDecoder';
-import type { PausableTimers } from './PausableTimers';
 import { encodeQuery } from './protocol';
-import type { LogTraffic } from './types';
+import type { LinkOptions } from './types';
 
 const QUERY_INTERVAL_MS = 500;
 const MIN_DURATION_MS = 6000;
-
-interface HandshakeOptions {
-  write(data: string, isPoll: boolean): void;
-  timers: PausableTimers;
-  timeoutMs: number;
-  logTraffic: LogTraffic;
-}
 
 /**
  * Opening the port can reboot the controller, and requests sent during its
  * bootloader are lost, so the status query is repeated until one is answered.
  */
 export class Handshake {
-  private readonly options: HandshakeOptions;
+  private readonly options: LinkOptions;
   private readonly decoder = new FrameDecoder();
   private hasReceivedInput = false;
   private onReply: (() => void) | null = null;
 
-  constructor(options: HandshakeOptions) {
+  constructor(options: LinkOptions) {
     this.options = options;
   }
 

@@ -1,4 +1,4 @@
-import type { Backlash } from './backlash';
+import { type Backlash, hasFirmwareBacklash } from './backlash';
 import type { CommandQueue } from './CommandQueue';
 import type { MotionSample, StartupInfo } from './controllerQueries';
 import {
@@ -85,9 +85,11 @@ export class MoveController {
     if (rejection) return rejection;
 
     this.haltRunningMotor();
-    const hasFirmwareBacklash =
-      (this.options.startupInfo.firmwareBacklashSteps ?? 0) > 0;
-    this.plan.setTarget(target, hasFirmwareBacklash ? null : backlash);
+
+    this.plan.setTarget(
+      target,
+      hasFirmwareBacklash(this.options.startupInfo) ? null : backlash,
+    );
     this.commitRequest();
     return null;
   }

@@ -120,7 +120,7 @@ export class StatusPoller {
     const startTimeMs = Date.now();
     await moves.motor.pollMotion();
     await this.continueMove(startTimeMs);
-    // Without a probe the firmware reports a constant, and during a move a stale value.
+    // The firmware's temperature is stale during a move, and a constant without a probe.
     if (!moves.isIdle) return;
     onIdlePoll(hasProbe ? await queue.queryOptional('temperatureC') : null);
   }

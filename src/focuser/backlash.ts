@@ -1,9 +1,18 @@
+import type { ControllerInfo } from './types';
+
 export const APPROACH_DIRECTIONS = ['increasing', 'decreasing'] as const;
 
 export interface Backlash {
   /** 0 disables compensation. */
   stepCount: number;
   approachDirection: (typeof APPROACH_DIRECTIONS)[number];
+}
+
+/** The app adds no compensation on top of the controller's own. */
+export function hasFirmwareBacklash({
+  firmwareBacklashSteps,
+}: Pick<ControllerInfo, 'firmwareBacklashSteps'>): boolean {
+  return (firmwareBacklashSteps ?? 0) > 0;
 }
 
 /**

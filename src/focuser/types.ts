@@ -1,4 +1,5 @@
 import type { MoveRejection } from './limits';
+import type { PausableTimers } from './PausableTimers';
 
 export interface MotionStatus {
   position: number;
@@ -49,3 +50,11 @@ export interface TrafficRecord {
 }
 
 export type LogTraffic = (record: TrafficRecord) => void;
+
+/** What the handshake and the command queue need to talk over an open port. */
+export interface LinkOptions {
+  write(data: string, isPoll: boolean): void;
+  timers: PausableTimers;
+  timeoutMs: number;
+  logTraffic: LogTraffic;
+}

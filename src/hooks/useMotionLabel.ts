@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatSteps } from '@/helpers/format';
+import { selectIsStale } from '@/stores/status.store';
 
 import { useStatus } from './useAppContext';
 
 /** Returns "Idle", "Moving", "Moving → 12,400" or "Last known". */
 export function useMotionLabel(): string {
   const { t } = useTranslation();
-  const isStale = useStatus((status) => status.connection === 'error');
+  const isStale = useStatus(selectIsStale);
   const moving = useStatus((status) => status.moving);
   const targetPosition = useStatus((status) => status.targetPosition);
 

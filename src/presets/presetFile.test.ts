@@ -2,17 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import * as fc from 'fast-check';
 
+import { encodePresetFile } from '../../test/presetFiles';
 import { mergePresets } from './mergePresets';
 import { parsePresetFile, serializePresetFile } from './presetFile';
 import { getNameKey } from './presetNames';
 import { MAX_PRESET_COUNT } from './presetSchema';
 
 function parseEntries(presets) {
-  return parsePresetFile(
-    Buffer.from(
-      JSON.stringify({ format: 'focuser-presets', version: 1, presets }),
-    ),
-  );
+  return parsePresetFile(encodePresetFile(presets));
 }
 
 const character = fc.oneof(

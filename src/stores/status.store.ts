@@ -70,6 +70,11 @@ export function selectIsIdle(status: FocuserStatus): boolean {
   return selectIsOnline(status) && !status.moving;
 }
 
+/** After an error, the readouts are the last known ones. */
+export function selectIsStale({ connection }: FocuserStatus): boolean {
+  return connection === 'error';
+}
+
 /** True when STOP can be written: online, or after an error that left the port open. */
 export function selectCanStop(status: FocuserStatus): boolean {
   return (

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { launchApp, openTab, pressControl, screen } from '../launchApp';
+import { encodePresetFile } from '../presetFiles';
 
 const STORED_PRESETS = [
   { name: 'Camera A', position: 100 },
@@ -10,12 +11,6 @@ const CLASHING_PRESETS = [
   { name: 'camera a', position: 111 },
   { name: 'Camera B', position: 222 },
 ];
-
-function encodeFile(presets) {
-  return Buffer.from(
-    JSON.stringify({ format: 'focuser-presets', version: 1, presets }),
-  );
-}
 
 function createPresets(prefix, count) {
   return Array.from({ length: count }, (_, index) => ({
@@ -64,7 +59,7 @@ describe('import', () => {
       Buffer.from('{"format":"other","version":1,"presets":[]}'),
     ],
     [/over 5 MB/, Buffer.alloc(5 * 1024 * 1024 + 1)],
-    [/more than 1,000 presets/, encodeFile(createPresets('Filter', 999))],
+    [/more than 1,000 presets/, encodePresetFile(createPresets('Filter', 999))],
   ])('changes nothing and says %s', async (expectedText, bytes) => {
     const { getStoredPresets } = await importFile(bytes);
 
@@ -81,7 +76,7 @@ describe('import', () => {
 
   it('is undone when it cannot be stored', async () => {
     const { phone, storage } = await launchPresets([]);
-    phone.fileToPick = encodeFile(STORED_PRESETS);
+    phone.fileToPick = encodePresetFile(STORED_PRESETS);
     storage.failsWrites = true;
 
     await pressControl('Import');
@@ -94,14 +89,16 @@ describe('import', () => {
 
 describe('a name clash', () => {
   it('shows both positions', async () => {
-    await importFile(encodeFile(CLASHING_PRESETS));
+    await importFile(encodePresetFile(CLASHING_PRESETS));
 
     expect(screen.getByLabelText('On this phone, 100')).toBeVisible();
     expect(screen.getByLabelText('In the file, 111')).toBeVisible();
   });
 
   it('is answered for each preset in turn', async () => {
-    const { getStoredPresets } = await importFile(encodeFile(CLASHING_PRESETS));
+    const { getStoredPresets } = await importFile(
+      encodePresetFile(CLASHING_PRESETS),
+    );
 
     await pressControl('Replace');
     await pressControl('Keep both');
@@ -114,7 +111,9 @@ describe('a name clash', () => {
   });
 
   it('can be answered for all, and a replaced preset counts as imported', async () => {
-    const { getStoredPresets } = await importFile(encodeFile(CLASHING_PRESETS));
+    const { getStoredPresets } = await importFile(
+      encodePresetFile(CLASHING_PRESETS),
+    );
 
     await pressControl('Apply to all', 'switch');
     await pressControl('Replace');
@@ -124,7 +123,9 @@ describe('a name clash', () => {
   });
 
   it('applies no earlier answer when the import is cancelled', async () => {
-    const { getStoredPresets } = await importFile(encodeFile(CLASHING_PRESETS));
+    const { getStoredPresets } = await importFile(
+      encodePresetFile(CLASHING_PRESETS),
+    );
     await pressControl('Replace');
 
     await pressControl('Cancel import');
@@ -134,7 +135,7 @@ describe('a name clash', () => {
 
   it('cannot take the list over 1,000 presets', async () => {
     const presets = createPresets('Filter', 1000);
-    await importFile(encodeFile(presets.slice(0, 1)), presets);
+    await importFile(encodePresetFile(presets.slice(0, 1)), presets);
 
     await pressControl('Keep both');
 

@@ -12,6 +12,7 @@ import {
   screen,
   typeText,
 } from '../launchApp';
+import { encodePresetFile } from '../presetFiles';
 
 const CAMERA = { name: 'Camera A', position: 12_400, temperatureC: 9.5 };
 
@@ -245,9 +246,7 @@ describe('backing up', () => {
   it('check 9: skips a preset with a negative position and says why', async () => {
     const { phone } = await launchPresets([]);
     const presets = [CAMERA, { name: 'Camera B', position: -5 }];
-    phone.fileToPick = Buffer.from(
-      JSON.stringify({ format: 'focuser-presets', version: 1, presets }),
-    );
+    phone.fileToPick = encodePresetFile(presets);
 
     await pressControl('Import');
 

@@ -9,6 +9,7 @@ import { PresetEditor } from '@/components/presets/PresetEditor';
 import { Spinner } from '@/components/Spinner';
 import { Text } from '@/components/Text';
 import { useActions, useStatus } from '@/hooks/useAppContext';
+import { selectIsOnline } from '@/stores/status.store';
 
 import { QuickActions } from './QuickActions';
 
@@ -17,11 +18,12 @@ export function ActionRow(): ReactElement {
   const { t } = useTranslation();
   const actions = useActions();
   const connection = useStatus((status) => status.connection);
+  const isOnline = useStatus(selectIsOnline);
   // Held here, so that a typed name survives a disconnection.
   const [draft, setDraft] = useState<PresetDraft | null>(null);
 
   function renderContent(): ReactElement {
-    if (connection === 'connected' || connection === 'demo') {
+    if (isOnline) {
       return (
         <QuickActions
           onSavePreset={() => setDraft(actions.presets.createDraftAtPosition())}

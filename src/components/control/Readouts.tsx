@@ -10,7 +10,7 @@ import {
   formatTemperatureChange,
 } from '@/helpers/format';
 import { useActions, useLimits, useStatus } from '@/hooks/useAppContext';
-import type { FocuserStatus } from '@/stores/status.store';
+import { type FocuserStatus, selectIsStale } from '@/stores/status.store';
 import type { ColorToken } from '@/theme/palettes';
 
 const NOTABLE_TEMPERATURE_CHANGE_C = 1;
@@ -67,7 +67,7 @@ export function Readouts(): ReactElement {
     formatTemperature(status.temperatureC),
   );
   const change = useStatus(selectTemperatureChange);
-  const isStale = useStatus((status) => status.connection === 'error');
+  const isStale = useStatus(selectIsStale);
   const safetyMaxText =
     safetyMax === null ? t('control.notSet') : formatSteps(safetyMax);
   const temperatureLabel =

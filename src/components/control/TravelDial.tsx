@@ -10,6 +10,7 @@ import { Text } from '@/components/Text';
 import { formatSteps } from '@/helpers/format';
 import { useLimits, usePalette, useStatus } from '@/hooks/useAppContext';
 import { useElementSize } from '@/hooks/useElementSize';
+import { selectIsStale } from '@/stores/status.store';
 
 import { DIAL, getRadialLinesPath, getTravelFraction } from './dialGeometry';
 import { DialMarker } from './DialMarker';
@@ -30,7 +31,7 @@ export function TravelDial(): ReactElement {
   const { safetyMax, deviceMax } = useLimits();
   const position = useStatus((status) => status.position);
   const targetPosition = useStatus((status) => status.targetPosition);
-  const isStale = useStatus((status) => status.connection === 'error');
+  const isStale = useStatus(selectIsStale);
 
   const scale = Math.min(
     size.width / DIAL.width,

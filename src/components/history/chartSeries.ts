@@ -37,9 +37,10 @@ export function getValueAxis(values: number[]): ValueAxis {
   const lowest = Math.min(...values);
   const highest = Math.max(...values);
   for (let magnitude = 1; ; magnitude *= 10) {
+    const min = Math.floor(lowest / magnitude) * magnitude;
+    if (lowest === highest)
+      return { min: min - magnitude, interval: magnitude };
     for (const interval of [magnitude, 2 * magnitude, 5 * magnitude]) {
-      const min = Math.floor(lowest / magnitude) * magnitude;
-      if (lowest === highest) return { min: min - interval, interval };
       if (min + 2 * interval >= highest) return { min, interval };
     }
   }

@@ -31,9 +31,8 @@ function usePositionRelation(
   );
 
   if (
-    rejection &&
-    'limit' in rejection &&
-    rejection.code !== 'positionAboveLimit'
+    rejection?.code === 'aboveSafetyMax' ||
+    rejection?.code === 'aboveDeviceMax'
   ) {
     return { text: t(`presets.${rejection.code}`), color: 'warning' };
   }

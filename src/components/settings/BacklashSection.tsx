@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { InlineMessage } from '@/components/InlineMessage';
 import { RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
-import { APPROACH_DIRECTIONS } from '@/focuser/backlash';
+import { APPROACH_DIRECTIONS, hasFirmwareBacklash } from '@/focuser/backlash';
 import { formatSteps } from '@/helpers/format';
 import { useSetting, useStatus, useStores } from '@/hooks/useAppContext';
 import { BACKLASH_RANGE } from '@/stores/settings.store';
@@ -17,9 +17,7 @@ export function BacklashSection(): ReactElement {
   const { updateFields } = useStores().settings;
   const stepCount = useSetting('backlashSteps');
   const selectedDirection = useSetting('approachDirection');
-  const hasFirmwareBacklash = useStatus(
-    (status) => (status.firmwareBacklashSteps ?? 0) > 0,
-  );
+  const isLeftToFirmware = useStatus(hasFirmwareBacklash);
 
   return (
     <Section title={t('settings.backlashSection')}>
@@ -45,7 +43,7 @@ export function BacklashSection(): ReactElement {
           onSelect={(approachDirection) => updateFields({ approachDirection })}
         />
       </RowGroup>
-      {hasFirmwareBacklash ? (
+      {isLeftToFirmware ? (
         <InlineMessage color="warning" text={t('settings.firmwareBacklash')} />
       ) : (
         <InlineMessage text={t('settings.backlashHint')} />

@@ -1,0 +1,5 @@
+export function encodePresetFile(presets) {
+  return Buffer.from(
+    JSON.stringify({ format: 'focuser-presets', version: 1, presets }),
+  );
+}
