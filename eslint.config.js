@@ -48,7 +48,10 @@ module.exports = defineConfig([
   expoConfig,
   {
     plugins: { 'simple-import-sort': simpleImportSort },
-    rules: { 'simple-import-sort/imports': 'error' },
+    rules: {
+      'simple-import-sort/imports': 'error',
+      curly: ['error', 'multi-line'],
+    },
   },
   {
     files: ['**/*.js'],

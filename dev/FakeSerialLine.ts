@@ -98,14 +98,16 @@ export class FakeSerialLine {
     while (Date.now() >= this.busyUntilMs) {
       const request = this.requestQueue.shift();
       if (request === undefined) return;
-      if (request === SAVE_COMMAND)
+      if (request === SAVE_COMMAND) {
         this.busyUntilMs = Date.now() + SAVE_DURATION_MS;
+      }
       const reply = focuser.handleRequest(request);
       const data = reply === null ? null : transformReply(reply);
       if (data !== null) this.sendToHost(data);
     }
-    if (this.requestQueue.length > 0)
+    if (this.requestQueue.length > 0) {
       this.runAt(this.busyUntilMs, () => this.serveRequests());
+    }
   }
 
   /** A conversion that falls due during a move starts when the motor stops. */

@@ -73,17 +73,21 @@ export class FakeSerialPort implements SerialPort {
   }
 
   async open(deviceId: number, settings: SerialSettings): Promise<void> {
-    if (this.line)
+    if (this.line) {
       throw new Error(`open(deviceId=${deviceId}) was called on an open port`);
-    if (!this.devices.some((device) => device.deviceId === deviceId))
+    }
+    if (!this.devices.some((device) => device.deviceId === deviceId)) {
       throw new ConnectionError('detached');
+    }
     if (!this.hasPermission) throw new ConnectionError('permissionDenied');
     if (this.openErrorCode) throw new ConnectionError(this.openErrorCode);
     // The CH34x driver rejects these two values.
-    if (settings.stopBits === 1.5)
+    if (settings.stopBits === 1.5) {
       throw new ConnectionError('unsupportedStopBits');
-    if (!['none', 'rtscts'].includes(settings.flowControl))
+    }
+    if (!['none', 'rtscts'].includes(settings.flowControl)) {
       throw new ConnectionError('unsupportedFlowControl');
+    }
 
     this.openLog.push(settings);
     this.line = new FakeSerialLine({
@@ -97,8 +101,9 @@ export class FakeSerialPort implements SerialPort {
   }
 
   async write(data: string): Promise<void> {
-    if (!this.line)
+    if (!this.line) {
       throw new Error(`write(${data}) was called on a closed port`);
+    }
     this.writeLog.push(data);
     this.onWrite(data);
     this.line.sendToController(data);

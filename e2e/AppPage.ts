@@ -34,8 +34,9 @@ export class AppPage {
     await this.page.clock.install({ time: new Date(2027, 0, 2, 21, 0) });
     await this.page.addInitScript((values) => {
       for (const [key, data] of Object.entries(values)) {
-        if (localStorage.getItem(key) === null)
+        if (localStorage.getItem(key) === null) {
           localStorage.setItem(key, JSON.stringify({ version: 1, data }));
+        }
       }
     }, storedValues);
     await this.page.goto('/');
@@ -99,8 +100,9 @@ export class AppPage {
   /** In the red theme, a warning precedes every system picker. */
   async pressBeforePicker(key) {
     await this.pressControl(key);
-    if (this.appearance.theme === 'red')
+    if (this.appearance.theme === 'red') {
       await this.pressControl('common.continue');
+    }
   }
 
   async importFile(content) {

@@ -11,10 +11,11 @@ function findChromium(): string {
     );
   const executablePath =
     process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error(
       `None of ${EXECUTABLE_NAMES.join(', ')} is on PATH, and CHROMIUM_PATH is not set`,
     );
+  }
   return executablePath;
 }
 

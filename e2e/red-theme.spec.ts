@@ -43,13 +43,14 @@ test('a restart renders no text in another theme or language', async ({
         const labels = [
           ...document.querySelectorAll('[role=tab] [dir]:not([aria-hidden])'),
         ];
-        if (labels.length > 0)
+        if (labels.length > 0) {
           resolve(
             labels.map((label) => [
               label.textContent,
               getComputedStyle(label).color,
             ]),
           );
+        }
       }).observe(document, { childList: true, subtree: true });
     });
   });

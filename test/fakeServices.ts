@@ -17,8 +17,9 @@ export class MemoryStorage implements KeyValueStorage {
 
   /** `values` maps each key to the data that an earlier run stored. */
   constructor(values: Record<string, unknown> = {}) {
-    for (const [key, data] of Object.entries(values))
+    for (const [key, data] of Object.entries(values)) {
       this.items.set(key, JSON.stringify({ version: 1, data }));
+    }
   }
 
   async getItem(key: string): Promise<string | null> {
@@ -69,10 +70,12 @@ export function createFakeServices(
         return bytes && { size: bytes.length, readBytes: async () => bytes };
       },
       async saveFile(name, _mimeType, text) {
-        if (phone.saveOutcome === 'failed')
+        if (phone.saveOutcome === 'failed') {
           throw new Error(`saveFile(${name}) failed`);
-        if (phone.saveOutcome === 'saved')
+        }
+        if (phone.saveOutcome === 'saved') {
           phone.savedFiles.push({ name, text });
+        }
         return phone.saveOutcome === 'saved';
       },
     },

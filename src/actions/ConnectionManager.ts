@@ -85,8 +85,9 @@ export class ConnectionManager {
             baudRate,
           });
         } catch (error) {
-          if (error instanceof ConnectionError && isReplyFailure(error.code))
+          if (error instanceof ConnectionError && isReplyFailure(error.code)) {
             continue;
+          }
           throw error;
         }
         assertActive();
@@ -130,8 +131,9 @@ export class ConnectionManager {
     const attempt = Symbol('attempt');
     this.activeAttempt = attempt;
     const assertActive = (): void => {
-      if (this.activeAttempt !== attempt)
+      if (this.activeAttempt !== attempt) {
         throw new ConnectionError('cancelled');
+      }
     };
 
     try {
@@ -165,8 +167,9 @@ export class ConnectionManager {
       baudSearch: null,
     });
     compareWithStoredPosition(stores);
-    if (needsSafetyMaxReview(stores))
+    if (needsSafetyMaxReview(stores)) {
       stores.overlays.getState().setSafetySheetOpen(true);
+    }
   }
 
   private failAttempt(error: unknown): void {
@@ -178,8 +181,9 @@ export class ConnectionManager {
     this.activeAttempt = null;
     this.current = null;
     stores.serialLog.getState().logEvent(`Connection failed: ${message}`);
-    if (code === 'detached' || code === 'cancelled')
+    if (code === 'detached' || code === 'cancelled') {
       return handleDetach(this.dependencies);
+    }
 
     stores.status.setState({
       connection: code === 'permissionDenied' ? 'disconnected' : 'error',

@@ -54,8 +54,9 @@ export function createControllerActions(
     refreshDetails: () =>
       connection.current?.controllerSettings?.refreshDetails(),
     async setSpeed(speed) {
-      if (!(await connection.current?.controllerSettings?.setSpeed(speed)))
+      if (!(await connection.current?.controllerSettings?.setSpeed(speed))) {
         reportMoveProblem(dependencies, t('details.notConfirmed'));
+      }
     },
     dismissPositionChange: () => acceptPosition(stores),
     dismissNotice: (name) =>

@@ -75,8 +75,9 @@ export async function createAppContext(
   settings.subscribe(({ value: { language } }) => {
     if (language !== i18n.language) void i18n.changeLanguage(language);
   });
-  if (presets.getState().problem)
+  if (presets.getState().problem) {
     showToast(dependencies, i18n.t('storage.presetsNotRead'));
+  }
   if (settings.getState().problem ?? serialSettings.getState().problem) {
     showToast(dependencies, i18n.t('storage.settingsNotRead'));
   }

@@ -27,8 +27,9 @@ export function handleFocuserEvent(
       services.announceToScreenReader(
         t(event.hasArrived ? 'move.arrived' : 'move.stopped', { position }),
       );
-      if (event.hasArrived && event.durationMs >= LONG_MOVE_MS)
+      if (event.hasArrived && event.durationMs >= LONG_MOVE_MS) {
         playHaptic(dependencies, 'arrival');
+      }
       return;
     }
     case 'holdStepStarted':

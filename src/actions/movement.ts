@@ -94,9 +94,9 @@ export function createMovementActions(
     const { position, previousPosition } = stores.status.getState();
     if (position === null || previousPosition === null) return;
     const largestStep = Math.max(...stores.settings.getValue().fixedSteps);
-    if (Math.abs(previousPosition - position) > largestStep)
+    if (Math.abs(previousPosition - position) > largestStep) {
       void confirmMoveTo({ position: previousPosition });
-    else moveTo(previousPosition);
+    } else moveTo(previousPosition);
   }
 
   return {

@@ -16,8 +16,9 @@ function storePosition({ status, lastPositions }: Stores): void {
 
   const positions = lastPositions.getValue();
   const key = formatUsbId(device);
-  if (positions[key] !== position)
+  if (positions[key] !== position) {
     void lastPositions.setValue({ ...positions, [key]: position });
+  }
 }
 
 /** Resolves a changed position notice in favour of the current count. */
@@ -34,10 +35,11 @@ export function compareWithStoredPosition(stores: Stores): void {
   const storedPosition =
     stores.lastPositions.getValue()[formatUsbId(device)] ?? position;
   if (storedPosition === position) storePosition(stores);
-  else
+  else {
     stores.status.setState({
       positionChange: { storedPosition, reportedPosition: position },
     });
+  }
 }
 
 export function recordStop(stores: Stores): void {

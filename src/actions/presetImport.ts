@@ -67,8 +67,9 @@ export function createPresetImport(
     const replacements =
       clashes.length > 0 ? await resolveClashes(clashes) : [];
     if (replacements === null) return null;
-    if (isOverLimit(replacements.length))
+    if (isOverLimit(replacements.length)) {
       return { errorCode: 'tooManyPresets' };
+    }
 
     if (
       await stores.presets.setValue(

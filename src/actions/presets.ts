@@ -63,8 +63,9 @@ export function createPresetActions(
       otherPresets.some(
         ({ name }) => getNameKey(name) === getNameKey(draft.name),
       )
-    )
+    ) {
       return ['duplicateName'];
+    }
     if (!original && presets.length >= MAX_PRESET_COUNT) return ['listFull'];
 
     const preset = createPreset(
@@ -74,8 +75,9 @@ export function createPresetActions(
     void stores.presets
       .setValue([...otherPresets, preset])
       .then((isWritten) => {
-        if (isWritten)
+        if (isWritten) {
           showToast(dependencies, t('presets.saved', { name: preset.name }));
+        }
       });
     return [];
   }
@@ -87,10 +89,11 @@ export function createPresetActions(
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (isConfirmed)
+    if (isConfirmed) {
       await stores.presets.setValue(
         stores.presets.getValue().filter(({ id }) => id !== preset.id),
       );
+    }
   }
 
   return { createDraft, createDraftAtPosition, saveDraft, confirmDelete };

@@ -17,8 +17,13 @@ function selectProgress({
   previousPosition,
   targetPosition,
 }: FocuserStatus): number {
-  if (position === null || previousPosition === null || targetPosition === null)
+  if (
+    position === null ||
+    previousPosition === null ||
+    targetPosition === null
+  ) {
     return 0;
+  }
   const remainingSteps = Math.abs(targetPosition - position);
   return (
     1 -

@@ -60,14 +60,16 @@ export function NumberSheet(props: NumberSheetProps): ReactElement {
   // A value below the range may be unfinished, so it is reported only on submit.
   function getError(): string | null {
     const rangeError = t('keypad.outOfRange', rangeText);
-    if (value !== null && value > range.max)
+    if (value !== null && value > range.max) {
       return describeExcess?.(value) ?? rangeError;
+    }
     return rejectedText === entry.displayText ? rangeError : null;
   }
 
   function submitValue(): void {
-    if (value === null || value < range.min || value > range.max)
+    if (value === null || value < range.min || value > range.max) {
       return setRejectedText(entry.displayText);
+    }
     onClose();
     onSubmit(value);
   }

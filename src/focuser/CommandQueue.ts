@@ -59,8 +59,9 @@ export class CommandQueue {
     ) {
       value = await this.queryOptional(name);
     }
-    if (value === null)
+    if (value === null) {
       throw new ConnectionError('notResponding', encodeQuery(name));
+    }
     return value;
   }
 
@@ -131,7 +132,8 @@ export class CommandQueue {
       return;
     }
     logTraffic({ kind: 'ignored', text: frame, isPoll: false });
-    if (this.invalidReplyCount === MAX_INVALID_REPLY_COUNT)
+    if (this.invalidReplyCount === MAX_INVALID_REPLY_COUNT) {
       onUnparseableReplies();
+    }
   }
 }

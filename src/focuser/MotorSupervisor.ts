@@ -97,8 +97,9 @@ export class MotorSupervisor {
         ? this.stationarySampleCount + 1
         : 0;
       // One stationary sample can precede the first step.
-      if (this.stationarySampleCount === 2)
+      if (this.stationarySampleCount === 2) {
         await this.reportIncompleteMove(this.activeTarget);
+      }
     }
   }
 
@@ -148,8 +149,9 @@ export class MotorSupervisor {
     ) {
       return null;
     }
-    if ((await queue.query('target')) === target)
+    if ((await queue.query('target')) === target) {
       return { type: 'haltedMovingAway' };
+    }
     // A hand controller or temperature compensation has set a target of its own.
     this.lastWrittenTarget = null;
     return null;

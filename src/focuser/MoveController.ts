@@ -210,8 +210,9 @@ export class MoveController {
 
   /** ESP firmware applies a halt received while idle to the next move, so an idle motor gets none. */
   private haltRunningMotor(): void {
-    if (this.motor.isRunning && !this.motor.hasUnconfirmedHalt)
+    if (this.motor.isRunning && !this.motor.hasUnconfirmedHalt) {
       this.motor.halt();
+    }
   }
 
   private discardMove(): void {

@@ -12,8 +12,9 @@ export const AppReactContext = createContext<AppContext | null>(null);
 
 export function useAppContext(): AppContext {
   const context = useContext(AppReactContext);
-  if (context === null)
+  if (context === null) {
     throw new Error('useAppContext was called outside AppProviders');
+  }
   return context;
 }
 

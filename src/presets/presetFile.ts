@@ -49,11 +49,13 @@ export function parsePresetFile(
   }
 
   const header = headerSchema.safeParse(json).data;
-  if (header && header.version > FILE_VERSION)
+  if (header && header.version > FILE_VERSION) {
     return { errorCode: 'newerVersion' };
+  }
   const body = bodySchema.safeParse(json).data;
   if (!header || !body) return { errorCode: 'wrongFormat' };
-  if (body.presets.length > MAX_PRESET_COUNT)
+  if (body.presets.length > MAX_PRESET_COUNT) {
     return { errorCode: 'tooManyPresets' };
+  }
   return parsePresetEntries(body.presets);
 }

@@ -37,9 +37,9 @@ export function DevicesScreen(): ReactElement {
   }
 
   function selectDevice(device: DeviceInfo): void {
-    if (connection === 'connected' && device.deviceId === currentDeviceId)
+    if (connection === 'connected' && device.deviceId === currentDeviceId) {
       router.navigate('/');
-    else void openControlOnSuccess(actions.connection.connectDevice(device));
+    } else void openControlOnSuccess(actions.connection.connectDevice(device));
   }
 
   function renderDevice(device: DeviceInfo): ReactElement {

@@ -35,8 +35,9 @@ export function PresetsScreen(): ReactElement {
 
   const selectPreset = useCallback(
     async (preset: Preset): Promise<void> => {
-      if (selectIsOnline(stores.status.getState()))
+      if (selectIsOnline(stores.status.getState())) {
         return actions.movement.confirmMoveTo(preset);
+      }
       const opensDevices = await stores.overlays
         .getState()
         .requestConfirmation({

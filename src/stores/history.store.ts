@@ -40,8 +40,9 @@ export function createHistoryStore(): StoreApi<HistoryState> {
     recordPeriodicSample(sample) {
       const { samples } = get();
       const elapsedMs = sample.timeMs - (samples.at(-1)?.timeMs ?? -Infinity);
-      if (elapsedMs >= SAMPLE_INTERVAL_MS)
+      if (elapsedMs >= SAMPLE_INTERVAL_MS) {
         set({ samples: appendSample(samples, sample) });
+      }
     },
     recordStop(sample) {
       const { samples, stops } = get();

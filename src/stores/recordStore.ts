@@ -58,8 +58,9 @@ export function createRecordStore<Value extends object>(
       givenFields.forEach((field) => fieldSchemas[field].parse(changes[field]));
       // A field set to its default must also win over a stored value that is read later.
       givenFields.forEach((field) => changedFields.add(field));
-      if (givenFields.some((field) => changes[field] !== value[field]))
+      if (givenFields.some((field) => changes[field] !== value[field])) {
         void store.setValue({ ...value, ...changes });
+      }
     },
   };
 }

@@ -70,8 +70,9 @@ it('has at most one query awaiting a reply after the handshake', () =>
     let pendingCount = 0;
     let maxPendingCount = 0;
     for (const { kind, text } of traffic) {
-      if (kind === 'sent' && !COMMAND_WITHOUT_REPLY.test(text))
+      if (kind === 'sent' && !COMMAND_WITHOUT_REPLY.test(text)) {
         pendingCount += 1;
+      }
       if (kind === 'received' || text.startsWith('No reply')) pendingCount -= 1;
       maxPendingCount = Math.max(maxPendingCount, pendingCount);
     }

@@ -118,8 +118,9 @@ export async function runSequence({ setup, timedActions }) {
     if (
       ['tap', 'go', 'startHold'].includes(timedAction.type) &&
       rejection === null
-    )
+    ) {
       isStopped = false;
+    }
     await clock.advanceBy(delayMs);
   }
   harness.connection.enterForeground();

@@ -86,22 +86,25 @@ export function ControlBanner(): ReactElement | null {
       </Banner>
     );
   }
-  if (isAboveLimit)
+  if (isAboveLimit) {
     return (
       <Banner
         severity="warning"
         message={t('notices.positionAboveLimit', { limit: formatSteps(limit) })}
       />
     );
+  }
   if (
     hasTemperatureCompensation &&
     !dismissedNotices.includes('temperatureCompensation')
-  )
+  ) {
     return renderNotice('temperatureCompensation');
+  }
   if (
     isSafetyMaxAboveDeviceMax(limits) &&
     !dismissedNotices.includes('deviceMaxLower')
-  )
+  ) {
     return renderNotice('deviceMaxLower');
+  }
   return null;
 }

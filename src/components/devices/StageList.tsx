@@ -37,11 +37,12 @@ export function StageList({
       };
     }
     const text = t(`devices.stage.${stage}.pending`);
-    if (index > currentIndex)
+    if (index > currentIndex) {
       return {
         icon: <Icon name="circle-outline" color="faint" size={20} />,
         text,
       };
+    }
     if (errorCode === null) return { icon: <Spinner />, text };
     return {
       icon: <Icon name="close-circle" color="error" size={20} />,

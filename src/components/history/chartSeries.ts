@@ -24,8 +24,9 @@ export function resampleSeries(
 
   for (let pointIndex = 0; pointIndex < POINT_COUNT; pointIndex += 1) {
     const timeMs = startTimeMs + (durationMs * pointIndex) / (POINT_COUNT - 1);
-    while ((knownSamples[sampleIndex + 1]?.timeMs ?? Infinity) <= timeMs)
+    while ((knownSamples[sampleIndex + 1]?.timeMs ?? Infinity) <= timeMs) {
       sampleIndex += 1;
+    }
     const value = knownSamples[sampleIndex]?.[field];
     if (typeof value === 'number') values.push(value);
   }
@@ -38,8 +39,9 @@ export function getValueAxis(values: number[]): ValueAxis {
   const highest = Math.max(...values);
   for (let magnitude = 1; ; magnitude *= 10) {
     const min = Math.floor(lowest / magnitude) * magnitude;
-    if (lowest === highest)
+    if (lowest === highest) {
       return { min: min - magnitude, interval: magnitude };
+    }
     for (const interval of [magnitude, 2 * magnitude, 5 * magnitude]) {
       if (min + 2 * interval >= highest) return { min, interval };
     }

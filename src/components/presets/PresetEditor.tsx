@@ -49,8 +49,9 @@ export function PresetEditor({
 
   /** The recorded temperature belongs to the old position. */
   function applyTypedPosition(position: number): void {
-    if (position !== draft.position)
+    if (position !== draft.position) {
       updateDraft({ position, temperatureC: null });
+    }
   }
 
   function applyCurrentPosition(): void {
@@ -73,8 +74,9 @@ export function PresetEditor({
     if (
       draft === initialDraft ||
       (await stores.overlays.getState().requestConfirmation(confirmation))
-    )
+    ) {
       onClose();
+    }
   }
 
   const positionError = getError('position');

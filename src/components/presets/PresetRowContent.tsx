@@ -38,8 +38,9 @@ function usePositionRelation(
   }
   if (position === null) return null;
   if (isTarget) return { text: t('presets.movingHere'), color: 'accent' };
-  if (position === presetPosition)
+  if (position === presetPosition) {
     return { text: t('presets.hereNow'), color: 'accent' };
+  }
   return { text: formatDistance(presetPosition - position), color: 'muted' };
 }
 

@@ -27,18 +27,21 @@ export function SafetySheet(): ReactElement {
 
   function getWarning(value: number | null): InlineMessageProps | null {
     if (value === null) return null;
-    if (needsReview && value === safetyMax)
+    if (needsReview && value === safetyMax) {
       return { color: 'warning', text: t('safety.fromDemo') };
-    if (position !== null && value < position)
+    }
+    if (position !== null && value < position) {
       return {
         color: 'warning',
         text: t('safety.belowPosition', readingTexts),
       };
-    if (deviceMax !== null && value > deviceMax)
+    }
+    if (deviceMax !== null && value > deviceMax) {
       return {
         color: 'warning',
         text: t('notices.deviceMaxLower', readingTexts),
       };
+    }
     return null;
   }
 
